@@ -1,0 +1,15 @@
+import type { KeyValueStorage } from "@/types/services";
+
+/** Storage that lasts as long as the process, for tests and benchmarks. */
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    getAllKeys: async () => [...values.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+  };
+}
