@@ -1,0 +1,26 @@
+import { Parser } from "htmlparser2";
+
+// Inline tags add no separator, because one can split a word.
+const BLOCK_TAGS = new Set(["br", "div", "li", "p", "td", "tr"]);
+const HIDDEN_TAGS = new Set(["script", "style"]);
+
+/** Removes tags, decodes entities and collapses whitespace, non-breaking spaces included. */
+export function convertHtmlToText(html: string): string {
+  let text = "";
+  let isHidden = false;
+
+  function handleTag(tagName: string, isOpening: boolean): void {
+    if (HIDDEN_TAGS.has(tagName)) isHidden = isOpening;
+    if (BLOCK_TAGS.has(tagName)) text += " ";
+  }
+
+  new Parser({
+    onopentagname: (tagName) => handleTag(tagName, true),
+    onclosetag: (tagName) => handleTag(tagName, false),
+    ontext: (chunk) => {
+      if (!isHidden) text += chunk;
+    },
+  }).end(html);
+
+  return text.replace(/\s+/g, " ").replace(/ ,/g, ",").trim();
+}
