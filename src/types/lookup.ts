@@ -15,12 +15,12 @@ export const lookupSchema = z.object({
   createdAt: timestampSchema,
   saved: z.boolean(),
   checklistState: z.record(z.string(), z.boolean()),
-  /** The name that the user typed, as the query or afterwards. */
+  /** A product name that the user added to the query. */
   userName: z.string().optional(),
-  /** The ingredient text that the user typed or photographed, as the query or afterwards. */
-  userText: z.object({ text: z.string(), enteredAt: timestampSchema }).optional(),
-  /** The product that the user picked among the matches of a name. */
-  productId: z.string().optional(),
+  /** Label text that the user typed or photographed, oldest first; an ingredient query is one. */
+  userTexts: z.array(z.object({ text: z.string(), enteredAt: timestampSchema })),
+  /** The product selected among the matches of a name; null when the user rejected them all. */
+  productId: z.string().nullish(),
   products: z.array(productSchema),
   sourceStatuses: z.object({
     productInfo: sourceStatusSchema,

@@ -14,10 +14,11 @@ export type HomeTabParams = {
 export type RootStackParams = {
   FirstRun: undefined;
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
-  Results: { lookupId: string };
+  /** `isNew` marks a lookup that was just started, as opposed to one opened from History. */
+  Results: { lookupId: string; isNew?: boolean };
   LabelCapture: { lookupId: string };
-  /** Types or corrects the ingredient text of an existing lookup. */
-  IngredientEntry: { lookupId: string };
+  /** Adds typed label text to a lookup or, with `textIndex`, corrects one of its `userTexts`. */
+  IngredientEntry: { lookupId: string; textIndex?: number };
   /** With `lookupId`, the text completes that lookup; without, it starts a new one. */
   OcrReview: { photoUri: string; lookupId?: string };
   Explanation: { lookupId: string };

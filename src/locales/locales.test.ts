@@ -1,0 +1,38 @@
+import { en } from "./en";
+import { ko } from "./ko";
+import { TRANSLATORS } from "./translators";
+
+function flattenMessages(node, path = "") {
+  if (typeof node === "string") return [[path, node]];
+  return Object.entries(node).flatMap(([key, child]) => flattenMessages(child, `${path}.${key}`));
+}
+
+// Korean has one plural form, so it has no `_one` keys.
+function getPlaceholdersByKey(locale) {
+  return Object.fromEntries(
+    flattenMessages(locale)
+      .filter(([key]) => !key.endsWith("_one"))
+      .map(([key, message]) => [key, (message.match(/{{.+?}}/g) ?? []).sort()]),
+  );
+}
+
+it.each([
+  ["English", en],
+  ["Korean", ko],
+])("has no verdict word in %s", (_name, locale) => {
+  const violations = flattenMessages(locale).filter(([, message]) =>
+    /safe|안전|안심/i.test(message),
+  );
+
+  expect(violations).toEqual([]);
+});
+
+it("has the same keys and placeholders in both languages", () => {
+  expect(getPlaceholdersByKey(ko)).toEqual(getPlaceholdersByKey(en));
+});
+
+it("leaves template syntax in an interpolated value as text", () => {
+  const names = "$t(common.appName) {{names}} $& <b>";
+
+  expect(TRANSLATORS.en.t("results.lookedFor", { names })).toContain(names);
+});

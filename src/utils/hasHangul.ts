@@ -1,0 +1,3 @@
+export function hasHangul(text: string): boolean {
+  return /[가-힣]/.test(text.normalize("NFC"));
+}
