@@ -43,9 +43,7 @@ export function createListSource<TEntry>({
     if (records.length === 0) throw new SourceError(`${endpoint.name} returned an empty list`);
     if (signal.aborted) throw new SourceError(`${endpoint.name} download was aborted`);
 
-    const list = { entries: records, fetchedAt: clock.getNow().toISOString() };
-    await store.writeList(list);
-    return list;
+    return store.writeList({ entries: records, fetchedAt: clock.getNow().toISOString() });
   }
 
   /** Concurrent callers share one refresh. */

@@ -12,7 +12,7 @@ export interface ListStore<TEntry> {
   /** Never rejects: a list that cannot be read is missing. */
   readList: () => Promise<CachedList<TEntry> | undefined>;
   /** Never rejects: a list that cannot be stored is served from memory until the app exits. */
-  writeList: (list: CachedList<TEntry>) => Promise<void>;
+  writeList: (list: CachedList<TEntry>) => Promise<CachedList<TEntry>>;
   deleteList: () => Promise<void>;
 }
 
@@ -39,8 +39,11 @@ export function createListStore<TEntry>(
       }),
     writeList: (list) =>
       enqueue(async () => {
-        loadedList = list;
-        await storage.setItem(key, serializeRecord(list)).catch(() => undefined);
+        const value = serializeRecord(list);
+        // Memory holds the stored form, so the list is identical after a relaunch.
+        loadedList = parseRecord(value, listSchema) ?? list;
+        await storage.setItem(key, value).catch(() => undefined);
+        return loadedList;
       }),
     deleteList: () =>
       enqueue(async () => {

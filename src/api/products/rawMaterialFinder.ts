@@ -9,6 +9,7 @@ import {
 import { fetchRecords, mergeResults } from "../gateways/fetchRecords";
 import type { FetchResult } from "../gateways/fetchRecords";
 import type { Gateway } from "../gateways/gateway";
+import { removeDuplicates } from "../removeDuplicates";
 import type { ProductRecord } from "../validators/productRows";
 import { getLongestWord, matchesName } from "./nameSearch";
 import type { ProductFinder } from "./productClient";
@@ -75,10 +76,12 @@ export function createRawMaterialFinder(
   async function findByBarcode(gtin: string, signal: AbortSignal): Promise<ProductResult> {
     const options = { filter: { name: "BAR_CD", value: formatBarcode(gtin) }, signal };
     const { records, error } = await fetchRecords(mfdsGateway, BARCODE_ENDPOINT, options);
+    const barcodeRecords = removeDuplicates(
+      records.filter((record) => record.barcode === gtin),
+      (record) => record.reportNo ?? record.name,
+    );
     const results = await Promise.all(
-      records
-        .filter((record) => record.barcode === gtin)
-        .map((record) => addIngredients(record, signal)),
+      barcodeRecords.map((record) => addIngredients(record, signal)),
     );
     return mergeResults([{ records: [], error }, ...results]);
   }

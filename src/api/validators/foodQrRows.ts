@@ -71,12 +71,21 @@ export const foodQrManufacturerRowSchema = editionSchema
   }));
 
 export const foodQrIngredientRowSchema = editionSchema
-  .extend({ RWMT_LTID_SN: serialNumberField, PRVW_CN: labelTextField })
-  .transform((row): FoodQrRow => ({
-    edition: toEdition(row),
-    serialNumber: row.RWMT_LTID_SN,
-    ingredientText: cleanIngredientText(row.PRVW_CN),
-  }));
+  .extend({
+    RWMT_LTID_SN: serialNumberField,
+    RWMT_INDCT_GRCN: optionalTextField,
+    PRVW_CN: labelTextField,
+  })
+  .transform((row): FoodQrRow => {
+    const groupName = row.RWMT_INDCT_GRCN;
+    const text = cleanIngredientText(row.PRVW_CN);
+    return {
+      edition: toEdition(row),
+      serialNumber: row.RWMT_LTID_SN,
+      // A group name such as 땅콩소스 can itself name an allergen.
+      ingredientText: groupName && text ? `${groupName}: ${text}` : text,
+    };
+  });
 
 export const foodQrAllergenRowSchema = editionSchema
   .extend({ ALG_CSG_MTR_SN: serialNumberField, ALG_CSG_MTR_NM: labelTextField })
