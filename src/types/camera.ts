@@ -1,6 +1,10 @@
 import type { ComponentType, Ref } from "react";
 
+/** `undetermined` means that a request would show the system prompt. */
 export type CameraPermission = "undetermined" | "granted" | "denied";
+
+/** What the viewfinder frames. Codes are detected only in `barcode` mode. */
+export type CameraMode = "barcode" | "label";
 
 export interface ScannedCode {
   type: "ean13" | "ean8" | "upc_a" | "upc_e" | "qr";
@@ -17,6 +21,8 @@ export interface CameraPreviewProps {
   isTorchOn: boolean;
   /** Detection is paused while this is undefined. */
   onCodeScanned?: (code: ScannedCode) => void;
+  /** Called when the camera cannot start, or stops by itself. */
+  onError: () => void;
 }
 
 export interface Camera {
@@ -33,4 +39,10 @@ export interface TextRecognizer {
 export interface PhotoFiles {
   deletePhoto(photoUri: string): Promise<void>;
   deleteAllPhotos(): Promise<void>;
+}
+
+export interface CameraServices {
+  camera: Camera;
+  textRecognizer: TextRecognizer;
+  photoFiles: PhotoFiles;
 }
