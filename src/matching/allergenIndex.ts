@@ -1,0 +1,75 @@
+import { PRESET_ALLERGEN_IDS } from "@/types/allergens";
+import type { AllergenProfile, CustomTerm, PresetAllergenId } from "@/types/allergens";
+import type { TermMatch } from "@/types/matching";
+
+import { ALLERGEN_DEFINITIONS } from "./allergenDefinitions";
+import { createCustomTermList, findPresetId, getCustomNames } from "./customTerms";
+import { memoizeByInstance, memoizeOnce } from "./memoize";
+import { createTermIndex } from "./terms/termIndex";
+import type { TermIndex } from "./terms/termIndex";
+
+/** What a matched word stands for. */
+export interface AllergenTerm {
+  /** A preset ID or a custom term's ID. */
+  allergenId: string;
+  isProbable: boolean;
+}
+
+/** One possible card, with the IDs of the presets and custom terms whose words count for it. */
+export interface AllergenCard extends Pick<TermMatch, "sourceRef" | "title"> {
+  allergenIds: string[];
+}
+
+interface ProfileIndex {
+  cards: AllergenCard[];
+  customIndex: TermIndex<AllergenTerm>;
+}
+
+export function createPresetIndex(): TermIndex<AllergenTerm> {
+  return createTermIndex<AllergenTerm>(
+    PRESET_ALLERGEN_IDS.flatMap((allergenId) => {
+      const { direct, probable = {} } = ALLERGEN_DEFINITIONS[allergenId];
+      return [
+        { value: { allergenId, isProbable: false }, list: direct },
+        { value: { allergenId, isProbable: true }, list: probable },
+      ];
+    }),
+  );
+}
+
+/** All profiles share this index, so a changed profile rebuilds only its custom terms. */
+export const getPresetIndex = memoizeOnce(createPresetIndex);
+
+export const getProfileIndex = memoizeByInstance((profile: AllergenProfile): ProfileIndex => {
+  const cards = [...new Set(profile.presetIds)].map(createPresetCard);
+  for (const term of profile.customTerms) {
+    const customCard = createCustomCard(term);
+    const presetId = findPresetId(term.label);
+    const presetCard = cards.find(({ sourceRef }) => sourceRef === presetId);
+    if (presetCard) presetCard.allergenIds.push(...customCard.allergenIds);
+    else cards.push(customCard);
+  }
+
+  const customGroups = profile.customTerms.map((term) => ({
+    value: { allergenId: term.id, isProbable: false },
+    list: createCustomTermList(term),
+  }));
+  return { cards, customIndex: createTermIndex(customGroups) };
+});
+
+function createPresetCard(id: PresetAllergenId): AllergenCard {
+  return { sourceRef: id, title: ALLERGEN_DEFINITIONS[id].label, allergenIds: expandPresetId(id) };
+}
+
+function createCustomCard(term: CustomTerm): AllergenCard {
+  const presetIds = getCustomNames(term).flatMap((name) => findPresetId(name) ?? []);
+  return {
+    sourceRef: term.id,
+    title: { en: term.label, ko: term.label },
+    allergenIds: [term.id, ...presetIds.flatMap(expandPresetId)],
+  };
+}
+
+function expandPresetId(id: PresetAllergenId): string[] {
+  return [id, ...(ALLERGEN_DEFINITIONS[id].includes ?? [])];
+}

@@ -1,0 +1,133 @@
+import type { RecallMatch, RecallQuery } from "@/types/matching";
+import type { RecallEntry } from "@/types/records";
+
+import { formatBarcode } from "./barcodes";
+import { groupBy } from "./groupBy";
+import { memoizeByInstance } from "./memoize";
+import { getNameWords, getProductKeys, isSimilar, toNameKey } from "./recallKeys";
+
+type Basis = RecallMatch["matchBasis"];
+
+/** One spelling of a notice's product name. */
+interface NoticeKey {
+  notice: RecallEntry;
+  name: string;
+  manufacturer: string;
+  nameAndManufacturer: string;
+}
+
+const BASES_STRONGEST_FIRST: readonly Basis[] = [
+  "barcode",
+  "reportNo",
+  "nameAndManufacturer",
+  "nameOnly",
+];
+
+/** A single character occurs in too many names to count as part of one. */
+const MIN_PART_LENGTH = 2;
+
+const getNoticeKeys = memoizeByInstance((entries: readonly RecallEntry[]): NoticeKey[] =>
+  entries.flatMap((notice) => {
+    const manufacturer = toNameKey(notice.manufacturer);
+    return getProductKeys(notice.productName).map((name) => ({
+      notice,
+      name,
+      manufacturer,
+      nameAndManufacturer: name + manufacturer,
+    }));
+  }),
+);
+
+/** Returns one match per notice, with its strongest basis: strongest first, then newest. */
+export function matchRecalls(
+  entries: readonly RecallEntry[],
+  queries: readonly RecallQuery[],
+): RecallMatch[] {
+  const matches = queries.flatMap((query) => matchQuery(entries, query)).sort(compareMatches);
+  const matchesByNotice = groupBy(matches, ({ sourceRef }) => sourceRef);
+  return [...matchesByNotice.values()].flatMap((noticeMatches) => noticeMatches.slice(0, 1));
+}
+
+function matchQuery(entries: readonly RecallEntry[], query: RecallQuery): RecallMatch[] {
+  const { barcode, reportNo, productName } = query;
+  const matches: RecallMatch[] = [];
+
+  if (barcode) {
+    const notices = entries.filter(({ barcodes }) => barcodes.includes(barcode));
+    matches.push(
+      ...notices.map((notice) => createMatch(notice, "barcode", formatBarcode(barcode))),
+    );
+  }
+  if (reportNo) {
+    const notices = entries.filter((notice) => notice.reportNo === reportNo);
+    matches.push(...notices.map((notice) => createMatch(notice, "reportNo", reportNo)));
+  }
+  if (productName) {
+    const manufacturer = toNameKey(query.manufacturer ?? "");
+    const basis = manufacturer ? "nameAndManufacturer" : "nameOnly";
+    const keys = manufacturer
+      ? filterByProduct(getNoticeKeys(entries), productName, manufacturer)
+      : filterByTypedName(getNoticeKeys(entries), productName);
+    matches.push(...keys.map(({ notice }) => createMatch(notice, basis, productName)));
+  }
+  return matches;
+}
+
+function filterByProduct(
+  keys: NoticeKey[],
+  productName: string,
+  manufacturer: string,
+): NoticeKey[] {
+  return getProductKeys(productName).flatMap((name) => {
+    const nameAndManufacturer = name + manufacturer;
+    return keys.filter(
+      (key) =>
+        isSimilar(key.nameAndManufacturer, nameAndManufacturer) ||
+        // Either source can append a branch or an address to the company's name.
+        ((manufacturer.includes(key.manufacturer) || key.manufacturer.includes(manufacturer)) &&
+          isSimilar(key.name, name)),
+    );
+  });
+}
+
+function filterByTypedName(keys: NoticeKey[], typedName: string): NoticeKey[] {
+  const words = getNameWords(typedName);
+  const byName = getProductKeys(typedName).flatMap((name) =>
+    keys.filter((key) => {
+      const nameWithoutManufacturer = name.replace(key.manufacturer, "");
+      return (
+        matchesName(key, name) ||
+        (nameWithoutManufacturer !== name && matchesName(key, nameWithoutManufacturer))
+      );
+    }),
+  );
+  return [...byName, ...keys.filter((key) => containsWords(key, words))];
+}
+
+function matchesName(key: NoticeKey, name: string): boolean {
+  return containsPart(key.name, name) || isSimilar(key.name, name);
+}
+
+/** Finds words in another order, and a product's name beside a part of its maker's. */
+function containsWords(key: NoticeKey, words: string[]): boolean {
+  return (
+    words.every((word) => key.nameAndManufacturer.includes(word)) &&
+    words.some((word) => containsPart(key.name, word))
+  );
+}
+
+function containsPart(name: string, part: string): boolean {
+  return part.length >= MIN_PART_LENGTH && name.includes(part);
+}
+
+function createMatch(notice: RecallEntry, matchBasis: Basis, matchedTerm: string): RecallMatch {
+  return { category: "recall", sourceRef: notice.id, matchBasis, matchedTerm, notice };
+}
+
+function compareMatches(first: RecallMatch, second: RecallMatch): number {
+  return (
+    BASES_STRONGEST_FIRST.indexOf(first.matchBasis) -
+      BASES_STRONGEST_FIRST.indexOf(second.matchBasis) ||
+    (second.notice.announcedAt ?? "").localeCompare(first.notice.announcedAt ?? "")
+  );
+}

@@ -1,0 +1,72 @@
+import markerLists from "@/data/statementMarkers.json";
+import type { MatchText } from "@/types/matching";
+
+import { ALLERGEN_DEFINITIONS } from "../allergenDefinitions";
+import { memoizeByInstance, memoizeOnce } from "../memoize";
+import { findTerms } from "../terms/findTerms";
+import { createTermIndex } from "../terms/termIndex";
+import type { TermList } from "../terms/termIndex";
+import { getTextBefore } from "../text/boundaries";
+import { hasHangul } from "../text/scripts";
+import { createSearchText } from "../text/searchText";
+import type { SearchText } from "../text/searchText";
+import { dropNestedSpans } from "../text/spans";
+import type { Span } from "../text/spans";
+
+/** docs/matching.md describes each kind. */
+export type MarkerKind = keyof typeof markerLists;
+
+/** A phrase that gives a label its structure: a heading, "may contain", an allergen's name. */
+export interface Marker extends Span {
+  kind: MarkerKind;
+}
+
+export interface Label extends SearchText {
+  /** In text order. Of two nested phrases only the longer is kept: "may contain", not "contain". */
+  markers: Marker[];
+}
+
+const BEFORE_HEADING = /(?:^|[\n.])[^a-z가-힣,(]*$/;
+const AFTER_HEADING = /^ ?:/;
+const HEADING_CONTEXT_LENGTH = 8;
+
+const getMarkerIndex = memoizeOnce(() => {
+  const names = Object.values(ALLERGEN_DEFINITIONS).flatMap((definition) => definition.names);
+  // A particle can follow a Korean name: 땅콩을.
+  const presetNames = {
+    prefixes: names.filter(hasHangul),
+    words: names.filter((name) => !hasHangul(name)),
+  };
+  const lists = Object.entries(markerLists) as [MarkerKind, TermList][];
+  return createTermIndex<MarkerKind>([
+    ...lists.map(([value, list]) => ({ value, list })),
+    { value: "allergenName", list: presetNames },
+  ]);
+});
+
+export function parseLabel(original: string): Label {
+  const text = createSearchText(original);
+  const markers = findTerms(getMarkerIndex(), text)
+    .map(({ start, end, value }) => ({ start, end, kind: value }))
+    .filter((marker) => !isHeading(marker) || isInHeadingPosition(text.folded, marker));
+  return { ...text, markers: dropNestedSpans(markers) };
+}
+
+/** Parses each text once for the allergy, hazard and import matchers together. */
+export const getLabel = memoizeByInstance(({ text }: MatchText) => parseLabel(text));
+
+export function getMarkers(label: Label, ...kinds: MarkerKind[]): Marker[] {
+  return label.markers.filter(({ kind }) => kinds.includes(kind));
+}
+
+export function isHeading({ kind }: Marker): boolean {
+  return kind === "ingredientHeading" || kind === "otherHeading";
+}
+
+/** Tells "Ingredients:" from the same word in "may contain milk ingredients". */
+function isInHeadingPosition(folded: string, { start, end }: Span): boolean {
+  return (
+    BEFORE_HEADING.test(getTextBefore(folded, start, HEADING_CONTEXT_LENGTH)) ||
+    AFTER_HEADING.test(folded.slice(end))
+  );
+}

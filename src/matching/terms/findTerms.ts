@@ -1,0 +1,58 @@
+import { toFoldedSpan } from "../text/searchText";
+import type { SearchText } from "../text/searchText";
+import { containsSpan } from "../text/spans";
+import type { Span } from "../text/spans";
+import { isValidOccurrence } from "./occurrenceRules";
+import { BUCKET_KEY_LENGTH } from "./termIndex";
+import type { IndexedTerm, TermIndex } from "./termIndex";
+
+export interface TermOccurrence<Value> extends Span {
+  value: Value;
+  /** True inside one of the list's `ambiguousExclusions`; the caller decides from the context. */
+  isAmbiguous: boolean;
+}
+
+interface Candidate<Value> extends Span {
+  term: IndexedTerm<Value>;
+}
+
+/** Returns, in text order, every occurrence of an indexed term that no exclusion cancels. */
+export function findTerms<Value>(
+  index: TermIndex<Value>,
+  text: SearchText,
+): TermOccurrence<Value>[] {
+  const candidates = findCandidates(index, text);
+  const exclusions = candidates.filter(isExclusion);
+
+  return candidates.flatMap((candidate) => {
+    if (isExclusion(candidate)) return [];
+    const { start, end, term } = candidate;
+    const enclosing = exclusions.filter(
+      (exclusion) => exclusion.term.group === term.group && containsSpan(exclusion, candidate),
+    );
+    if (enclosing.some((exclusion) => exclusion.term.role === "exclusions")) return [];
+    return [{ start, end, value: term.group.value, isAmbiguous: enclosing.length > 0 }];
+  });
+}
+
+function findCandidates<Value>(index: TermIndex<Value>, text: SearchText): Candidate<Value>[] {
+  const candidates: Candidate<Value>[] = [];
+  if (index.size === 0) return candidates;
+
+  const { key, folded } = text;
+  for (let start = 0; start < key.length; start++) {
+    const maxEnd = Math.min(start + BUCKET_KEY_LENGTH, key.length);
+    for (let end = start + 1; end <= maxEnd; end++) {
+      index.get(key.slice(start, end))?.forEach((term) => {
+        if (!key.startsWith(term.key, start)) return;
+        const span = toFoldedSpan(text, start, start + term.key.length);
+        if (isValidOccurrence(folded, span, term.role)) candidates.push({ ...span, term });
+      });
+    }
+  }
+  return candidates;
+}
+
+function isExclusion({ term }: Candidate<unknown>): boolean {
+  return term.role === "exclusions" || term.role === "ambiguousExclusions";
+}

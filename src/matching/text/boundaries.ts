@@ -1,0 +1,72 @@
+import wordParts from "@/data/wordParts.json";
+
+type CharacterClass = "latin" | "hangul" | "digit" | "other";
+
+const ITEM_START = /(?:^|[^a-z가-힣 ]) *$/;
+const ITEM_END = /^ *(?:$|[^a-z가-힣 ])/;
+const CLOSED_BRACKETS = /\([^()\n]*\)/g;
+const LIST_COMMA = /\D,|,\D/;
+const WORDS = /[a-z가-힣]+/g;
+const MIN_LIST_WORD_COUNT = 4;
+/** The number of characters that the item patterns read beside a term. */
+const CONTEXT_LENGTH = 8;
+
+/** A change of script is a boundary too: "NAC함유", "ham12%". */
+export function isWordBoundary(folded: string, index: number): boolean {
+  const before = getCharacterClass(folded.charAt(index - 1));
+  return before === "other" || before !== getCharacterClass(folded.charAt(index));
+}
+
+/** Also true before a suffix that keeps the word's meaning: "clam|s", "마황|추출물". */
+export function isWordEnd(folded: string, index: number): boolean {
+  return (
+    isWordBoundary(folded, index) ||
+    (folded[index] === "s" && isWordBoundary(folded, index + 1)) ||
+    wordParts.neutralSuffixes.some((suffix) => folded.startsWith(suffix, index))
+  );
+}
+
+/** True when no other word shares the list item that spans `start` to `end`. */
+export function isWholeItem(folded: string, start: number, end: number): boolean {
+  return (
+    ITEM_START.test(getTextBefore(folded, start, CONTEXT_LENGTH)) &&
+    ITEM_END.test(folded.slice(end, end + CONTEXT_LENGTH))
+  );
+}
+
+/**
+ * True when the line break at `index` wraps a list instead of separating two of its items, which
+ * is the case when one of the two adjacent lines separates its items with commas.
+ */
+export function isLineWrap(folded: string, index: number): boolean {
+  const lines = [getLine(folded, index), getLine(folded, index + 1)];
+  return lines.every((line) => line.trim() !== "") && lines.some(hasListComma);
+}
+
+/** True when `index` is on a line of several words, in a text that has no list commas. */
+export function isInSpaceSeparatedList(folded: string, index: number): boolean {
+  const wordCount = getLine(folded, index).match(WORDS)?.length ?? 0;
+  return wordCount >= MIN_LIST_WORD_COUNT && !hasListComma(folded);
+}
+
+export function getTextBefore(folded: string, index: number, maxLength: number): string {
+  return folded.slice(Math.max(0, index - maxLength), index);
+}
+
+export function hasListComma(text: string): boolean {
+  return LIST_COMMA.test(text.replace(CLOSED_BRACKETS, " "));
+}
+
+/** Returns the line that holds `index`. A line break belongs to the line that it ends. */
+function getLine(folded: string, index: number): string {
+  const start = folded.slice(0, index).lastIndexOf("\n") + 1;
+  const end = folded.indexOf("\n", index);
+  return folded.slice(start, end === -1 ? undefined : end);
+}
+
+function getCharacterClass(character: string): CharacterClass {
+  if (character >= "a" && character <= "z") return "latin";
+  if (character >= "가" && character <= "힣") return "hangul";
+  if (character >= "0" && character <= "9") return "digit";
+  return "other";
+}
