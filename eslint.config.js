@@ -46,6 +46,10 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: true } },
   },
   {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly", __filename: "readonly" } },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: {
