@@ -1,26 +1,34 @@
-import type { CameraPermission } from "@/types/camera";
+import { z } from "zod";
+
 import type { Unsubscribe } from "@/types/common";
-import type { SourceId } from "@/types/sources";
 import { createEmitter } from "@/utils/createEmitter";
 
-import type { SourceMode } from "./sources/sampleAdapter";
+const sourceModeSchema = z.enum(["records", "empty", "serverError", "hang"]);
+
+export const devSettingsSchema = z.object({
+  network: z.enum(["wifi", "mobile", "offline"]),
+  productInfo: sourceModeSchema,
+  rawMaterial: sourceModeSchema,
+  recall: sourceModeSchema,
+  importBlock: sourceModeSchema,
+  camera: z.enum(["working", "mountError", "captureError"]),
+  cameraPermission: z.enum(["undetermined", "granted", "denied"]),
+  locationPermission: z.enum(["granted", "denied"]),
+  textRecognition: z.enum(["text", "empty", "oversized", "error", "hang"]),
+  model: z.enum(["valid", "corrupt", "noSpace", "loadError", "notConfigured"]),
+  ads: z.enum(["fill", "noFill", "error", "hang"]),
+});
 
 /** How the stand-ins behave. The dev menu and the tests change it. */
-export interface DevSettings extends Record<SourceId, SourceMode> {
-  network: "wifi" | "mobile" | "offline";
-  cameraPermission: CameraPermission;
-  locationPermission: "granted" | "denied";
-  textRecognition: "text" | "empty" | "oversized" | "error" | "hang";
-  model: "valid" | "corrupt" | "noSpace" | "loadError" | "notConfigured";
-  ads: "fill" | "noFill" | "error" | "hang";
-}
+export type DevSettings = z.infer<typeof devSettingsSchema>;
 
 const DEFAULT_DEV_SETTINGS: DevSettings = {
+  network: "wifi",
   productInfo: "records",
   rawMaterial: "records",
   recall: "records",
   importBlock: "records",
-  network: "wifi",
+  camera: "working",
   cameraPermission: "undetermined",
   locationPermission: "granted",
   textRecognition: "text",
