@@ -1,0 +1,41 @@
+import type { Translator } from "@/locales/translators";
+import type { CoverageGap, Section } from "@/types/sections";
+
+/** The only gate on the no-match sentence: it needs a search that ran and found nothing. */
+export function isNoMatch({ state, signals }: Section): boolean {
+  return signals.length === 0 && (state === "checked" || state === "partlyChecked");
+}
+
+/** Returns a tile's lines: what matched, then the state unless matches fill a checked section. */
+export function summarizeSection(
+  { state, signals, cachedListAt }: Section,
+  { t, language }: Translator,
+): string[] {
+  const names = signals.map((signal) =>
+    signal.category === "recall"
+      ? t(`results.recall.basis.${signal.matchBasis}`)
+      : signal.title[language],
+  );
+  const lines: string[] = [];
+  if (names.length > 0) lines.push([...new Set(names)].join(", "));
+  if (names.length === 0 || state !== "checked") lines.push(t(`common.sectionState.${state}`));
+  if (cachedListAt) lines.push(t("results.listDate", { fetchedAt: cachedListAt }));
+  return lines;
+}
+
+/** Returns a section's name and summary as one line, for a screen reader. */
+export function describeSection(section: Section, translator: Translator): string {
+  const name = translator.t(`common.shortCategory.${section.category}`);
+  return `${name}: ${summarizeSection(section, translator).join(", ")}`;
+}
+
+export function describeGap(
+  gap: CoverageGap,
+  { t }: Translator,
+): { title: string; description: string } {
+  const terms = gap.reason === "customTermScript" ? gap.termLabels.join(", ") : undefined;
+  return {
+    title: t(`results.gap.${gap.reason}.title`),
+    description: t(`results.gap.${gap.reason}.description`, { terms }),
+  };
+}

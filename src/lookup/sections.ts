@@ -1,0 +1,112 @@
+import type { AllergenProfile } from "@/types/allergens";
+import type { Lookup } from "@/types/lookup";
+import { PRODUCT_SOURCE_IDS } from "@/types/records";
+import type { CoverageGap, Section, SectionState } from "@/types/sections";
+import type { Provenance, Signal, SignalCategory } from "@/types/signals";
+import type { ListSourceId, SourceId } from "@/types/sources";
+
+import { isProfileEmpty } from "./allergenProfile";
+import { getAllergyGaps, getRecallGaps, getTextGaps, isPartialGap } from "./coverageGaps";
+import { getLabelTexts } from "./labelTexts";
+import type { LabelText } from "./labelTexts";
+import { getFailedSourceIds, hasPendingSource, isFailedState } from "./lookupStatus";
+import { getAllergySignals, getHazardSignals } from "./textSignals";
+
+/** What decides a section's state. */
+interface Coverage {
+  isPending: boolean;
+  failedSourceIds: SourceId[];
+  gaps: CoverageGap[];
+}
+
+/** Returns the four sections in display order. Tiles, History, Share and the explanation use it. */
+export function getSections(lookup: Lookup, profile: AllergenProfile): Section[] {
+  const texts = getLabelTexts(lookup);
+  const isProductPending = hasPendingSource(lookup, PRODUCT_SOURCE_IDS);
+  const nameCoverage: Coverage = {
+    isPending: isProductPending,
+    failedSourceIds: [],
+    gaps: getRecallGaps(lookup),
+  };
+  const textCoverage: Coverage = {
+    isPending: isProductPending,
+    // The label in the user's hand makes the product sources unnecessary.
+    failedSourceIds:
+      lookup.userTexts.length > 0 ? [] : getFailedSourceIds(lookup, PRODUCT_SOURCE_IDS),
+    gaps: getTextGaps(lookup, texts),
+  };
+  const hazardList: Provenance = { sourceId: "hazardList", fetchedAt: lookup.createdAt };
+
+  return [
+    getListSection("recall", "recall", lookup, nameCoverage),
+    getListSection("importBan", "importBlock", lookup, textCoverage),
+    getAllergySection(lookup, profile, texts, textCoverage),
+    createSection("hazard", textCoverage, getHazardSignals(texts, hazardList), [hazardList]),
+  ];
+}
+
+function getListSection(
+  category: SignalCategory,
+  sourceId: ListSourceId,
+  lookup: Lookup,
+  inputCoverage: Coverage,
+): Section {
+  const { state, reason } = lookup.sourceStatuses[sourceId];
+  const coverage: Coverage = {
+    isPending: inputCoverage.isPending || state === "pending",
+    failedSourceIds: [...getFailedSourceIds(lookup, [sourceId]), ...inputCoverage.failedSourceIds],
+    gaps: inputCoverage.gaps,
+  };
+  const listMatch = lookup.listMatches[sourceId];
+  if (!listMatch) return createSection(category, coverage, [], []);
+
+  const { signals, fetchedAt } = listMatch;
+  const section = createSection(category, coverage, signals, [{ sourceId, fetchedAt }]);
+  const wasListSearched = signals.length > 0 || coverage.gaps.every(isPartialGap);
+  const isListUnrefreshed = reason === "offline" || isFailedState(state);
+  return wasListSearched && isListUnrefreshed ? { ...section, cachedListAt: fetchedAt } : section;
+}
+
+function getAllergySection(
+  lookup: Lookup,
+  profile: AllergenProfile,
+  texts: readonly LabelText[],
+  textCoverage: Coverage,
+): Section {
+  if (isProfileEmpty(profile)) {
+    return createSection(
+      "allergy",
+      { isPending: false, failedSourceIds: [], gaps: [{ reason: "emptyProfile" }] },
+      [],
+      [],
+    );
+  }
+  const gaps = textCoverage.gaps.length > 0 ? textCoverage.gaps : getAllergyGaps(profile, texts);
+  const signals = getAllergySignals(profile, texts, lookup.listMatches.recall?.signals ?? []);
+  const sourcesById = new Map(texts.map(({ provenance }) => [provenance.sourceId, provenance]));
+  return createSection("allergy", { ...textCoverage, gaps }, signals, [...sourcesById.values()]);
+}
+
+function createSection(
+  category: SignalCategory,
+  coverage: Coverage,
+  signals: Signal[],
+  checkedSources: Provenance[],
+): Section {
+  const { gaps, failedSourceIds } = coverage;
+  return {
+    category,
+    state: getSectionState(coverage),
+    signals,
+    gaps,
+    failedSourceIds,
+    checkedSources,
+  };
+}
+
+function getSectionState({ isPending, failedSourceIds, gaps }: Coverage): SectionState {
+  if (isPending) return "pending";
+  if (failedSourceIds.length > 0) return "failed";
+  if (gaps.length === 0) return "checked";
+  return gaps.every(isPartialGap) ? "partlyChecked" : "notChecked";
+}
