@@ -1,0 +1,44 @@
+import { useEffect } from "react";
+import type { ReactElement } from "react";
+import type { DimensionValue } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+
+import { RADIUS } from "@/constants/theme";
+import { useColors } from "@/contexts/ColorSchemeContext";
+
+const PULSE_DURATION_MS = 800;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: number;
+}
+
+/** A pulsing placeholder. Reanimated stops the pulse when the phone asks for reduced motion. */
+export function Skeleton({ width = "100%", height = 16 }: SkeletonProps): ReactElement {
+  const colors = useColors();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        {
+          width,
+          height,
+          borderRadius: Math.min(height / 2, RADIUS.card),
+          backgroundColor: colors.border,
+        },
+        pulseStyle,
+      ]}
+    />
+  );
+}

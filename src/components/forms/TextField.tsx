@@ -1,0 +1,104 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { useState } from "react";
+import type { ReactElement } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import type { TextInputProps } from "react-native";
+
+import { Text } from "@/components/typography/Text";
+import { BUTTON_HEIGHT, FONT_FAMILIES, RADIUS, SPACING, TYPE_SCALE } from "@/constants/theme";
+import { useColors } from "@/contexts/ColorSchemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  "style" | "maxLength" | "onFocus" | "onBlur"
+> {
+  label: string;
+  value: string;
+  error?: string;
+  /** Shows a counter. Longer text is kept, so that the form can explain the limit. */
+  lengthLimit?: number;
+  /** Lets the surrounding sheet move above the keyboard. */
+  isInSheet?: boolean;
+}
+
+export function TextField({
+  label,
+  error,
+  lengthLimit,
+  isInSheet,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
+
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const { length } = inputProps.value;
+
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" weight="semibold" color="muted">
+        {label}
+      </Text>
+      <View
+        style={[
+          styles.box,
+          {
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.destructive : validBorderColor,
+          },
+        ]}
+      >
+        <Input
+          aria-label={label}
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.primary}
+          {...inputProps}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        />
+        {lengthLimit !== undefined && (
+          <Text
+            variant="caption"
+            color={length > lengthLimit ? "destructive" : "muted"}
+            align="right"
+            style={styles.counter}
+          >
+            {`${length} / ${lengthLimit}`}
+          </Text>
+        )}
+      </View>
+      {error !== undefined && (
+        <Text role="alert" variant="label" color="destructive">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+  box: { borderWidth: 1.5, borderRadius: RADIUS.card },
+  input: {
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TYPE_SCALE.body.fontSize,
+  },
+  multiline: {
+    minHeight: 116,
+    maxHeight: 188,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    lineHeight: TYPE_SCALE.body.lineHeight,
+    textAlignVertical: "top",
+  },
+  counter: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});
