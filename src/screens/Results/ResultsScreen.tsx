@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/buttons/Button";
+import { NoticeStrip } from "@/components/feedback/NoticeStrip";
+import { OfflineBanner } from "@/components/feedback/OfflineBanner";
+import { BottomBar } from "@/components/layout/BottomBar";
+import { LookupLoader } from "@/components/layout/LookupLoader";
+import { Screen } from "@/components/layout/Screen";
+import { TopBar } from "@/components/layout/TopBar";
+import { useTranslator } from "@/hooks/useTranslator";
+import type { RootScreenProps } from "@/types/navigation";
+
+import { InterstitialAd } from "./components/InterstitialAd";
+import { ResultActions } from "./components/ResultActions";
+import { ResultsContent } from "./ResultsContent";
+
+export function ResultsScreen({ route, navigation }: RootScreenProps<"Results">): ReactElement {
+  const { t } = useTranslator();
+  const { lookupId, isNew = false } = route.params;
+  return (
+    <Screen>
+      <TopBar title={t("results.title")} actions={<ResultActions lookupId={lookupId} />} />
+      <NoticeStrip message={t("results.strip")} />
+      <OfflineBanner />
+      <LookupLoader lookupId={lookupId}>
+        {(lookup) => (
+          <>
+            <ResultsContent lookup={lookup} isNew={isNew} />
+            <BottomBar>
+              <Button
+                icon="text-box-outline"
+                label={t("results.explain")}
+                onPress={() => navigation.navigate("Explanation", { lookupId })}
+              />
+            </BottomBar>
+            {isNew && <InterstitialAd lookup={lookup} />}
+          </>
+        )}
+      </LookupLoader>
+    </Screen>
+  );
+}
