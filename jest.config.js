@@ -9,6 +9,7 @@ const ESM_ONLY_PACKAGES = [
   "domhandler",
   "domutils",
   "dom-serializer",
+  "llama.rn",
 ];
 
 const [ignoredPackages, ...otherIgnorePatterns] = iosPreset.transformIgnorePatterns;
