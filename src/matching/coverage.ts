@@ -1,28 +1,36 @@
 import type { CustomTerm } from "@/types/allergens";
 import type { MatchText } from "@/types/matching";
+import { hasHangul } from "@/utils/hasHangul";
 
 import { findPresetId, getCustomNames } from "./customTerms";
 import { countLanguages } from "./language";
 import { findStatements } from "./statements/findStatements";
 import { getLabel, getMarkers } from "./statements/parseLabel";
 import type { Label } from "./statements/parseLabel";
-import { getTextBefore } from "./text/boundaries";
-import { hasHangul } from "./text/scripts";
+import { isPrecededBy } from "./text/context";
+import { containsSpan } from "./text/spans";
+import type { Span } from "./text/spans";
 
-/** Botanical names, brands and OCR errors are unknown words, even on an English label. */
+/** Other languages share words with English, such as glucose and paprika. */
+const ENGLISH_WORD_WEIGHT = 0.5;
+/** With this many known words, unknown ones are taken for botanical names, brands and OCR errors. */
+const CONCLUSIVE_WORD_COUNT = 10;
 const MAX_UNKNOWN_WORDS_PER_KNOWN_WORD = 2;
 
+const LATIN_WORDS = /[a-z]+/g;
+const STATEMENT_WORD = /^(?:s|and|or|ingredients?|products?|derivatives?)$/;
 const LETTER = /[a-z가-힣]/;
 const LATIN_NAME = /^[^가-힣]*[a-z][^가-힣]*$/;
 /** A bracket that is attached to an ingredient: "lecithin (contains soy)". */
 const INGREDIENT_BRACKET = /[a-z가-힣%] ?[([{][^()[\]{}\n.]*$/;
-const BRACKET_CONTEXT_LENGTH = 40;
 
 /** True when `text` is mostly Korean or English. Latin script alone is no evidence of English. */
 export function isLanguageSupported(text: string): boolean {
   const { korean, english, foreign, unknown } = countLanguages(text);
   const known = korean + english;
-  return known > foreign && foreign + unknown <= known * MAX_UNKNOWN_WORDS_PER_KNOWN_WORD;
+  const maxUnknown =
+    known >= CONCLUSIVE_WORD_COUNT ? known * MAX_UNKNOWN_WORDS_PER_KNOWN_WORD : known;
+  return korean + english * ENGLISH_WORD_WEIGHT > foreign && unknown < maxUnknown;
 }
 
 /**
@@ -58,9 +66,22 @@ function hasDeclaration(label: Label): boolean {
   return (
     getMarkers(label, "declarationWithoutNames").length > 0 ||
     findStatements(label).some(
-      ({ kind, start }) =>
-        kind === "declaration" &&
-        !INGREDIENT_BRACKET.test(getTextBefore(label.folded, start, BRACKET_CONTEXT_LENGTH)),
+      (statement) =>
+        statement.kind === "declaration" &&
+        isMostlyNames(label, statement) &&
+        !isPrecededBy(INGREDIENT_BRACKET, label.folded, statement.start),
     )
   );
+}
+
+/** "Contains" can also head an ingredient list: "Contains oats, honey, salt". */
+function isMostlyNames(label: Label, statement: Span): boolean {
+  const markers = label.markers.filter((marker) => containsSpan(statement, marker));
+  const words = label.folded.slice(statement.start, statement.end).matchAll(LATIN_WORDS);
+  const otherWords = Array.from(words).filter(({ 0: word, index }) => {
+    const start = statement.start + index;
+    const isMarked = markers.some((marker) => marker.start <= start && start < marker.end);
+    return !isMarked && !STATEMENT_WORD.test(word);
+  });
+  return otherWords.length < markers.filter(({ kind }) => kind === "allergenName").length;
 }

@@ -1,14 +1,15 @@
+import { findFreeFromClaims } from "./statements/findFreeFromClaims";
 import { findStatements } from "./statements/findStatements";
 import type { Statement } from "./statements/findStatements";
 import { getMarkers, isHeading } from "./statements/parseLabel";
-import type { Label } from "./statements/parseLabel";
-import { isLineWrap, isWordBoundary } from "./text/boundaries";
+import type { Label, MarkerKind } from "./statements/parseLabel";
+import { isLineWrap } from "./text/boundaries";
 import { containsSpan, mergeSpans } from "./text/spans";
 import type { Span } from "./text/spans";
 
 /** Group 1 separates nothing: a comma or point in a number, and the point of an abbreviation. */
 const PUNCTUATION =
-  /(\d(?:[.,]\d+)+|\b(?:no|vit|st|spp|[a-z])\.(?= ?\w))|[,;:.!。·※|()[\]{}<>【】\n]/g;
+  /(\d(?:[.,]\d+)+|\b(?:no|vit|st|(?<![a-z] )[a-z])\.(?= ?\w))|[,;:.!。·※|()[\]{}<>【】\n]/g;
 const QUANTITY_HEADINGS =
   /(?:less\s+than\s+[\d.]+ ?%|[\d.]+ ?%\s+or\s+less)(?:\s+of)?(?:\s+each\s+of)?(?:\s+the\s+following)?/g;
 /** The words of a precaution's sentence around the statement: "Made in", "시설에서 만듭니다". */
@@ -27,10 +28,12 @@ export function findIngredientSpans(label: Label): Span[] {
     ...statements.map((statement) => getStatementDelimiter(folded, statement)),
   ]);
 
+  const claims = findFreeFromClaims(label, []);
   const starts = [0, ...delimiters.map(({ end }) => end)];
   const spans = starts
     .map((start, index) => trimSpan(folded, start, delimiters[index]?.start ?? folded.length))
-    .filter(({ start, end }) => LETTER.test(folded.slice(start, end)));
+    .filter(({ start, end }) => LETTER.test(folded.slice(start, end)))
+    .filter((span) => !claims.some((claim) => containsSpan(claim, span)));
   return dropOtherSections(label, spans, statements);
 }
 
@@ -41,11 +44,9 @@ function findPunctuation(folded: string): Span[] {
 }
 
 function findMarkerDelimiters(label: Label): Span[] {
-  const declarationMarkers = getMarkers(label, "declarationOpener", "declarationCloser");
   return [
     ...label.markers.filter(isHeading),
-    // 함유 also occurs inside an ingredient's name: 벌꿀함유크리머.
-    ...declarationMarkers.filter(({ end }) => isWordBoundary(label.folded, end)),
+    ...getMarkers(label, "declarationOpener", "declarationCloser"),
     ...Array.from(label.folded.matchAll(QUANTITY_HEADINGS), toSpan),
   ];
 }
@@ -60,9 +61,9 @@ function getStatementDelimiter(folded: string, { kind, start, end }: Statement):
 
 /** Drops the nutrition table, the address and so on, if the ingredient section is identifiable. */
 function dropOtherSections(label: Label, spans: Span[], statements: Statement[]): Span[] {
-  const headings = label.markers.filter(isHeading).reverse();
-  const getSection = (span: Span): string | undefined =>
-    headings.find(({ end }) => end <= span.start)?.kind;
+  const headings = label.markers.filter(isHeading);
+  const getSection = (span: Span): MarkerKind | undefined =>
+    headings.findLast(({ end }) => end <= span.start)?.kind;
 
   if (!spans.some((span) => getSection(span) === "ingredientHeading")) return spans;
   return spans.filter(

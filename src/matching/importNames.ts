@@ -1,8 +1,8 @@
 import importNameParts from "@/data/importNameParts.json";
+import { hasHangul } from "@/utils/hasHangul";
 
 import { isCommonEnglishWord } from "./language";
 import type { TermList } from "./terms/termIndex";
-import { hasHangul } from "./text/scripts";
 import { toSearchKey } from "./text/searchText";
 
 /** A comma with no space after it belongs to a chemical name: "2,4-DNP". */

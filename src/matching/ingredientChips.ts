@@ -1,5 +1,5 @@
 import { findIngredientSpans } from "./findIngredientSpans";
-import { findFreeFromNames } from "./statements/findFreeFromNames";
+import { findFreeFromClaims } from "./statements/findFreeFromClaims";
 import { findStatements } from "./statements/findStatements";
 import { parseLabel } from "./statements/parseLabel";
 import type { Label } from "./statements/parseLabel";
@@ -16,7 +16,7 @@ export interface IngredientChip {
   end: number;
 }
 
-const LEADING_COMMA = /^ *[,，、;·ㆍ] */;
+const LEADING_COMMA = /^ *[,，、;:·ㆍ] */;
 const TRAILING_COMMA = /[,，、;·ㆍ]\s*$/;
 const LEADING_OPENING_BRACKET = /^\s*[([{（]/;
 const TRAILING_OPENING_BRACKET = / *[([{（]\s*$/;
@@ -36,23 +36,21 @@ export function splitIngredients(text: string): IngredientChip[] {
 export function replaceChip(text: string, chip: IngredientChip, replacement: string): string {
   const ingredient = replacement.trim();
   if (ingredient === "") return removeChip(text, chip);
-  return text.slice(0, chip.start) + ingredient + text.slice(chip.end);
+
+  const head = text.slice(0, chip.start) + ingredient;
+  const tail = text.slice(chip.end);
+  // In "쌀, 소금, 땅콩 혼입 가능", an allergen in place of 소금 would join the precaution.
+  const keepsChips = countChips(head + tail) >= countChips(text);
+  return keepsChips ? head + tail : joinAsSentences(head, tail);
 }
 
-/** Removes the chip with at most one of its separators, so that its neighbours stay apart. */
 export function removeChip(text: string, chip: IngredientChip): string {
   const before = text.slice(0, chip.start);
   const after = text.slice(chip.end);
-
-  if (LEADING_OPENING_BRACKET.test(after)) return before + after.trimStart();
-  if (LEADING_COMMA.test(after)) return before + after.replace(LEADING_COMMA, "");
-  if (TRAILING_COMMA.test(before)) return before.replace(TRAILING_COMMA, "") + after;
-  if (TRAILING_OPENING_BRACKET.test(before) && LEADING_CLOSING_BRACKET.test(after)) {
-    const rest = after.replace(LEADING_CLOSING_BRACKET, "");
-    const separator = LEADING_LETTER.test(rest) ? "," : "";
-    return before.replace(TRAILING_OPENING_BRACKET, "") + separator + rest;
-  }
-  return before + (LINE_START.test(before) ? after.replace(LEADING_LINE_END, "") : after);
+  const edited = joinNeighbours(before, after);
+  // In "우유, 소금, 땅콩 혼입 가능", only 소금 keeps 우유 out of the precaution.
+  const keepsOtherChips = countChips(edited) >= countChips(text) - 1;
+  return keepsOtherChips ? edited : joinAsSentences(before, after);
 }
 
 /** Adds `ingredient` to the end of the ingredient list, ahead of any statement or claim. */
@@ -74,11 +72,32 @@ export function addChip(text: string, ingredient: string): string {
   return `${addition}.\n${text}`;
 }
 
+/** Joins the text around a removed chip, without one of the chip's two separators. */
+function joinNeighbours(before: string, after: string): string {
+  if (LEADING_OPENING_BRACKET.test(after)) return before + after.trimStart();
+  if (LEADING_COMMA.test(after)) return before + after.replace(LEADING_COMMA, "");
+  if (TRAILING_COMMA.test(before)) return before.replace(TRAILING_COMMA, "") + after;
+  if (TRAILING_OPENING_BRACKET.test(before) && LEADING_CLOSING_BRACKET.test(after)) {
+    const rest = after.replace(LEADING_CLOSING_BRACKET, "");
+    const separator = LEADING_LETTER.test(rest) ? "," : "";
+    return before.replace(TRAILING_OPENING_BRACKET, "") + separator + rest;
+  }
+  return before + (LINE_START.test(before) ? after.replace(LEADING_LINE_END, "") : after);
+}
+
+function joinAsSentences(before: string, after: string): string {
+  return `${before.replace(TRAILING_COMMA, "").trimEnd()}. ${after.replace(LEADING_COMMA, "")}`;
+}
+
+function countChips(text: string): number {
+  return splitIngredients(text).length;
+}
+
 /** Returns the chips that are outside every statement and free-from claim. */
 function findListedChips(text: string): IngredientChip[] {
   const label = parseLabel(text);
   const spans = findIngredientSpans(label);
-  const reserved = [...findStatements(label), ...findFreeFromNames(label, [])];
+  const reserved = [...findStatements(label), ...findFreeFromClaims(label, [])];
   return spans
     .filter((span) => !reserved.some((other) => overlapsSpan(other, span)))
     .map((span) => createChip(label, span));

@@ -4,7 +4,7 @@ import type { AllergyMatch, MatchText } from "@/types/matching";
 import { getPresetIndex, getProfileIndex } from "./allergenIndex";
 import type { AllergenTerm } from "./allergenIndex";
 import { groupBy } from "./groupBy";
-import { findFreeFromNames } from "./statements/findFreeFromNames";
+import { findFreeFromClaims } from "./statements/findFreeFromClaims";
 import { findStatements } from "./statements/findStatements";
 import type { Statement } from "./statements/findStatements";
 import { getLabel } from "./statements/parseLabel";
@@ -14,6 +14,7 @@ import type { Mention } from "./terms/mentions";
 import type { TermIndex } from "./terms/termIndex";
 import { isInSpaceSeparatedList } from "./text/boundaries";
 import { containsSpan, dropNestedSpans, overlapsSpan } from "./text/spans";
+import type { Span } from "./text/spans";
 
 type Basis = AllergyMatch["matchBasis"];
 
@@ -60,18 +61,21 @@ function findMentions(text: MatchText, customIndex: TermIndex<AllergenTerm>): Al
   const statements = findStatements(label);
   const customOccurrences = findTerms(customIndex, label);
   // A notice that quotes a free-from claim does so because the claim is false.
-  const freeFromNames =
-    text.kind === "recallReason" ? [] : findFreeFromNames(label, customOccurrences);
+  const claims = text.kind === "recallReason" ? [] : findFreeFromClaims(label, customOccurrences);
+
+  // "Soy milk" is two allergens wherever the comma between them can be missing.
+  const canBeTwoItems = (phrase: Span): boolean =>
+    text.kind === "allergens" ||
+    statements.some((statement) => overlapsSpan(statement, phrase)) ||
+    isInSpaceSeparatedList(label.folded, phrase.start);
 
   return [...findTerms(getPresetIndex(), label), ...customOccurrences].flatMap((occurrence) => {
-    const { start, end, value, isAmbiguous } = occurrence;
-    if (freeFromNames.some((name) => containsSpan(name, occurrence))) return [];
+    const { start, end, value, ambiguousExclusion } = occurrence;
+    if (ambiguousExclusion && !canBeTwoItems(ambiguousExclusion)) return [];
+    if (claims.some((claim) => containsSpan(claim, occurrence))) return [];
 
-    const statement = statements.find((candidate) => overlapsSpan(candidate, occurrence));
-    // "Soy milk" is two allergens where the comma between them may be missing.
-    const isInAllergenList = statement !== undefined || text.kind === "allergens";
-    if (isAmbiguous && !isInAllergenList && !isInSpaceSeparatedList(label.folded, start)) return [];
-
+    // The later marker decides: "Allergens: milk may be present".
+    const statement = statements.findLast((candidate) => overlapsSpan(candidate, occurrence));
     const basis = getBasis(text, statement, value);
     if (!basis) return [];
     return [{ start, end, textId: text.id, text: label, allergenId: value.allergenId, basis }];

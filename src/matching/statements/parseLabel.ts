@@ -1,13 +1,14 @@
 import markerLists from "@/data/statementMarkers.json";
 import type { MatchText } from "@/types/matching";
+import { hasHangul } from "@/utils/hasHangul";
 
 import { ALLERGEN_DEFINITIONS } from "../allergenDefinitions";
 import { memoizeByInstance, memoizeOnce } from "../memoize";
 import { findTerms } from "../terms/findTerms";
 import { createTermIndex } from "../terms/termIndex";
 import type { TermList } from "../terms/termIndex";
-import { getTextBefore } from "../text/boundaries";
-import { hasHangul } from "../text/scripts";
+import { isWordBoundary } from "../text/boundaries";
+import { isFollowedBy, isPrecededBy } from "../text/context";
 import { createSearchText } from "../text/searchText";
 import type { SearchText } from "../text/searchText";
 import { dropNestedSpans } from "../text/spans";
@@ -28,7 +29,7 @@ export interface Label extends SearchText {
 
 const BEFORE_HEADING = /(?:^|[\n.])[^a-z가-힣,(]*$/;
 const AFTER_HEADING = /^ ?:/;
-const HEADING_CONTEXT_LENGTH = 8;
+const PERCENTAGE = /^ ?[\d.]+ ?%/;
 
 const getMarkerIndex = memoizeOnce(() => {
   const names = Object.values(ALLERGEN_DEFINITIONS).flatMap((definition) => definition.names);
@@ -48,7 +49,7 @@ export function parseLabel(original: string): Label {
   const text = createSearchText(original);
   const markers = findTerms(getMarkerIndex(), text)
     .map(({ start, end, value }) => ({ start, end, kind: value }))
-    .filter((marker) => !isHeading(marker) || isInHeadingPosition(text.folded, marker));
+    .filter((marker) => isInPosition(text.folded, marker));
   return { ...text, markers: dropNestedSpans(markers) };
 }
 
@@ -63,10 +64,14 @@ export function isHeading({ kind }: Marker): boolean {
   return kind === "ingredientHeading" || kind === "otherHeading";
 }
 
-/** Tells "Ingredients:" from the same word in "may contain milk ingredients". */
-function isInHeadingPosition(folded: string, { start, end }: Span): boolean {
-  return (
-    BEFORE_HEADING.test(getTextBefore(folded, start, HEADING_CONTEXT_LENGTH)) ||
-    AFTER_HEADING.test(folded.slice(end))
-  );
+/** Tells a marker from the same letters in "milk ingredients", "호두 함유량" and "프리미엄". */
+function isInPosition(folded: string, marker: Marker): boolean {
+  const { kind, start, end } = marker;
+  if (isHeading(marker)) {
+    return isPrecededBy(BEFORE_HEADING, folded, start) || isFollowedBy(AFTER_HEADING, folded, end);
+  }
+  if (kind === "declarationCloser" || kind === "freeFromSuffix") {
+    return isWordBoundary(folded, end) && !isFollowedBy(PERCENTAGE, folded, end);
+  }
+  return true;
 }

@@ -1,7 +1,7 @@
 import type { Span } from "../text/spans";
 
 /** OCR drops full stops, so a blank line and a Korean verb ending also end a sentence or clause. */
-const SENTENCE_END = /\.(?!\d)|[!?;。※]|\n *\n|니\s*다|세\s*요|[으이하]며|지만/;
+const SENTENCE_END = /\.(?!\d)|[!?;。※]|\n *\n|니\s*다|세\s*요|[으이하]며|지만|만든/;
 const BRACKETS = /[()[\]{}]/g;
 const OPENING_BRACKETS = "([{";
 
@@ -15,10 +15,20 @@ export function findSentenceEnd(folded: string, { start, end }: Span): number {
   const match = SENTENCE_END.exec(text);
   const sentence = match ? text.slice(0, match.index + match[0].length) : text;
 
+  const closingBracket = findBrackets(sentence).find(({ depth }) => depth < 0);
+  return start + (closingBracket?.index ?? sentence.length);
+}
+
+export function hasBalancedBrackets(folded: string, { start, end }: Span): boolean {
+  const depths = findBrackets(folded.slice(start, end)).map(({ depth }) => depth);
+  return depths.every((depth) => depth >= 0) && (depths.at(-1) ?? 0) === 0;
+}
+
+/** Returns each bracket of `text` with the nesting depth after it. */
+function findBrackets(text: string): { index: number; depth: number }[] {
   let depth = 0;
-  for (const { 0: bracket, index } of sentence.matchAll(BRACKETS)) {
+  return Array.from(text.matchAll(BRACKETS), ({ 0: bracket, index }) => {
     depth += OPENING_BRACKETS.includes(bracket) ? 1 : -1;
-    if (depth < 0) return start + index;
-  }
-  return start + sentence.length;
+    return { index, depth };
+  });
 }

@@ -8,8 +8,8 @@ import type { IndexedTerm, TermIndex } from "./termIndex";
 
 export interface TermOccurrence<Value> extends Span {
   value: Value;
-  /** True inside one of the list's `ambiguousExclusions`; the caller decides from the context. */
-  isAmbiguous: boolean;
+  /** One of the list's `ambiguousExclusions` around the term; the caller decides if it applies. */
+  ambiguousExclusion?: Span;
 }
 
 interface Candidate<Value> extends Span {
@@ -31,7 +31,7 @@ export function findTerms<Value>(
       (exclusion) => exclusion.term.group === term.group && containsSpan(exclusion, candidate),
     );
     if (enclosing.some((exclusion) => exclusion.term.role === "exclusions")) return [];
-    return [{ start, end, value: term.group.value, isAmbiguous: enclosing.length > 0 }];
+    return [{ start, end, value: term.group.value, ambiguousExclusion: enclosing[0] }];
   });
 }
 

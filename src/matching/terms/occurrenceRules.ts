@@ -1,6 +1,7 @@
 import wordParts from "@/data/wordParts.json";
 
 import { isLineWrap, isWholeItem, isWordBoundary, isWordEnd } from "../text/boundaries";
+import { isFollowedBy, isPrecededBy } from "../text/context";
 import { GAPS } from "../text/searchText";
 import type { Span } from "../text/spans";
 import type { TermRole } from "./termIndex";
@@ -8,6 +9,11 @@ import type { TermRole } from "./termIndex";
 const LATIN_LETTER = /[a-z]/;
 /** A tab, or a dash after a space, separates list items: "cocoa - butter". */
 const SEPARATOR_GAP = /\t|\s-/;
+/** Two lines can form a short term by chance ("lo[w⏎heat]"), but not "metabi[sul⏎fite]". */
+const MAX_CHANCE_MATCH_LENGTH = 6;
+const DIGIT_WITH_UNIT = /^\d(?:\.\d+)? ?(?:%|(?:[mμk]?g|mcg|ug|ml|i\.?u|kcal)(?![a-z]))/;
+const E_NUMBER = /^e[\s-]*\d+$/;
+const VITAMIN = /(?:vitamin|vit\.?|비타민)[\s-]*$/;
 
 /** Decides whether the characters at `span`, which equal a term's key, are that term. */
 export function isValidOccurrence(folded: string, span: Span, role: TermRole): boolean {
@@ -17,12 +23,12 @@ export function isValidOccurrence(folded: string, span: Span, role: TermRole): b
     case "prefixes":
       return isWordBoundary(folded, span.start) && !joinsUnrelatedWords(folded, span);
     case "words":
-      return isWholeWord(folded, span);
+      return isWholeWord(folded, span) && !isAmount(folded, span);
     case "items":
       return isWholeWord(folded, span) && isWholeItem(folded, span.start, span.end);
     case "exclusions":
     case "ambiguousExclusions":
-      return findGaps(folded, span).every((gap) => canExclusionCross(folded, span, gap));
+      return isValidExclusion(folded, span);
   }
 }
 
@@ -31,8 +37,9 @@ function joinsUnrelatedWords(folded: string, span: Span): boolean {
   return findGaps(folded, span).some((gap) => {
     const startsInsideWord = !isWordBoundary(folded, span.start);
     const endsInsideWord = !isWordEnd(folded, span.end);
-    if (LATIN_LETTER.test(folded.charAt(span.start))) {
-      return startsInsideWord || (endsInsideWord && findLineBreak(folded, gap) === undefined);
+    if (isLatin(folded, span)) {
+      if (findLineBreak(folded, gap) === undefined) return startsInsideWord || endsInsideWord;
+      return startsInsideWord && span.end - span.start <= MAX_CHANCE_MATCH_LENGTH;
     }
     // Korean labels put spaces and line breaks anywhere, so only a known word rules a match out.
     return (
@@ -42,16 +49,36 @@ function joinsUnrelatedWords(folded: string, span: Span): boolean {
   });
 }
 
-/** An exclusion hides a match, so it must not join two ingredients: "포도[당 밀]", "[밀 크]림". */
-function canExclusionCross(folded: string, span: Span, gap: Span): boolean {
-  if (SEPARATOR_GAP.test(folded.slice(gap.start, gap.end))) return false;
-  const lineBreakIndex = findLineBreak(folded, gap);
-  if (lineBreakIndex === undefined) return isWholeWord(folded, span);
-  return isWordBoundary(folded, span.start) && isLineWrap(folded, lineBreakIndex);
+/**
+ * An exclusion hides a match, so it must not take letters from a neighbouring word: "g[oatmilk]",
+ * "포도[당 밀]", "[밀 크]림".
+ */
+function isValidExclusion(folded: string, span: Span): boolean {
+  const gaps = findGaps(folded, span);
+  if (!isWordBoundary(folded, span.start)) return gaps.length === 0 && !isLatin(folded, span);
+
+  return gaps.every((gap) => {
+    if (SEPARATOR_GAP.test(folded.slice(gap.start, gap.end))) return false;
+    const lineBreakIndex = findLineBreak(folded, gap);
+    if (lineBreakIndex === undefined) return isWordEnd(folded, span.end);
+    return isLineWrap(folded, lineBreakIndex);
+  });
+}
+
+/** Tells a quantity from a code that ends in the same digits: "vitamin E 110", "red 40%". */
+function isAmount(folded: string, { start, end }: Span): boolean {
+  return (
+    isFollowedBy(DIGIT_WITH_UNIT, folded, end - 1) ||
+    (E_NUMBER.test(folded.slice(start, end)) && isPrecededBy(VITAMIN, folded, start))
+  );
 }
 
 function isWholeWord(folded: string, { start, end }: Span): boolean {
   return isWordBoundary(folded, start) && isWordEnd(folded, end);
+}
+
+function isLatin(folded: string, { start }: Span): boolean {
+  return LATIN_LETTER.test(folded.charAt(start));
 }
 
 function findGaps(folded: string, { start, end }: Span): Span[] {

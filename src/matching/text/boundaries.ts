@@ -1,5 +1,7 @@
 import wordParts from "@/data/wordParts.json";
 
+import { isFollowedBy, isPrecededBy } from "./context";
+
 type CharacterClass = "latin" | "hangul" | "digit" | "other";
 
 const ITEM_START = /(?:^|[^a-z가-힣 ]) *$/;
@@ -8,8 +10,6 @@ const CLOSED_BRACKETS = /\([^()\n]*\)/g;
 const LIST_COMMA = /\D,|,\D/;
 const WORDS = /[a-z가-힣]+/g;
 const MIN_LIST_WORD_COUNT = 4;
-/** The number of characters that the item patterns read beside a term. */
-const CONTEXT_LENGTH = 8;
 
 /** A change of script is a boundary too: "NAC함유", "ham12%". */
 export function isWordBoundary(folded: string, index: number): boolean {
@@ -28,10 +28,7 @@ export function isWordEnd(folded: string, index: number): boolean {
 
 /** True when no other word shares the list item that spans `start` to `end`. */
 export function isWholeItem(folded: string, start: number, end: number): boolean {
-  return (
-    ITEM_START.test(getTextBefore(folded, start, CONTEXT_LENGTH)) &&
-    ITEM_END.test(folded.slice(end, end + CONTEXT_LENGTH))
-  );
+  return isPrecededBy(ITEM_START, folded, start) && isFollowedBy(ITEM_END, folded, end);
 }
 
 /**
@@ -49,10 +46,7 @@ export function isInSpaceSeparatedList(folded: string, index: number): boolean {
   return wordCount >= MIN_LIST_WORD_COUNT && !hasListComma(folded);
 }
 
-export function getTextBefore(folded: string, index: number, maxLength: number): string {
-  return folded.slice(Math.max(0, index - maxLength), index);
-}
-
+/** Commas inside brackets and numbers do not count. */
 export function hasListComma(text: string): boolean {
   return LIST_COMMA.test(text.replace(CLOSED_BRACKETS, " "));
 }

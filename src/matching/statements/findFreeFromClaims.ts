@@ -1,4 +1,4 @@
-import { getTextBefore, isWordBoundary } from "../text/boundaries";
+import { isFollowedBy, isPrecededBy } from "../text/context";
 import { mergeSpans } from "../text/spans";
 import type { Span } from "../text/spans";
 import { includePlural, readListAfter, readListBefore } from "./nameLists";
@@ -27,18 +27,22 @@ const BEFORE_CLOSER: ListSyntax = {
 /** What follows a complete name. "No milk chocolate" says nothing about milk. */
 const NAME_END = /^ *(?:$|[\n.,;!/&)\]*]|(?:n?or|and|added|ingredients|products|derivatives)\b)/;
 const CONJUNCTION = /^-?,?\s*(?:(?:n?or|and)\b|&)/;
-const SENTENCE_START = /(?:^|[.!※*]|[^,:\s] *\n|제품[은에]는?|\bis)\s*$/;
+/** A sentence's start, with any subject such as "This product is". */
+const SENTENCE_START =
+  /(?:(?:^|[.!※]|[^,:\s] *\n)[\s*]*(?:(?:this|our) [a-z]+ |it )?(?:is)?|제품[은에]는?)\s*$/;
 const SENTENCE_END = /^ *(?:$|[\n.!])/;
-const INSIDE_COMMA_LIST = /,[^.!\n(]*$|,\s*$/;
+/** "Lactose-free from milk" holds no "free from". */
+const HYPHENATED_WORD = /[a-z]-$/;
 /** "Not peanut-free", "cannot be guaranteed nut free", "97% caffeine free". */
 const QUALIFIER = /(?:not|n't|never|almost|virtually)\b[^.,;!]*$|(?:^|[^\d.])\d\d(?:\.\d+)?% ?$/;
-const CONTEXT_LENGTH = 60;
+/** "땅콩 무첨가 제품이 아닙니다". */
+const KOREAN_DENIAL = /^[가-힣 ]{0,8}아[니님닙닌]/;
 
 /**
- * Returns the names that a free-from claim covers. A claim can name the allergens and common
+ * Returns each free-from claim with its marker. A claim can name the allergens and common
  * `claimItem` words of statementMarkers.json, and the caller's own `terms`.
  */
-export function findFreeFromNames(label: Label, terms: readonly Span[]): Span[] {
+export function findFreeFromClaims(label: Label, terms: readonly Span[]): Span[] {
   const { folded } = label;
   const markers = getMarkers(label, "negation", "freeFromOpener", "freeFromSuffix", "freeFromVerb");
   if (markers.length === 0) return [];
@@ -47,17 +51,21 @@ export function findFreeFromNames(label: Label, terms: readonly Span[]): Span[] 
   const names = mergeSpans(candidates.map((name) => includePlural(folded, name)));
   return markers.flatMap((marker) => {
     const isOpener = marker.kind === "negation" || marker.kind === "freeFromOpener";
-    const claim = (isOpener ? readClaimAfter : readClaimBefore)(folded, marker, names);
-    const claimStart = Math.min(marker.start, claim[0]?.start ?? marker.start);
-    return isPrecededBy(QUALIFIER, folded, claimStart) ? [] : claim;
+    const claimedNames = (isOpener ? readClaimAfter : readClaimBefore)(folded, marker, names);
+    const start = Math.min(marker.start, ...claimedNames.map((name) => name.start));
+    const end = Math.max(marker.end, ...claimedNames.map((name) => name.end));
+    const isQualified =
+      isPrecededBy(QUALIFIER, folded, start) || isFollowedBy(KOREAN_DENIAL, folded, end);
+    return claimedNames.length === 0 || isQualified ? [] : [{ start, end }];
   });
 }
 
 function readClaimAfter(folded: string, opener: Marker, names: Span[]): Span[] {
+  if (isPrecededBy(HYPHENATED_WORD, folded, opener.start)) return [];
   const syntax = opener.kind === "negation" ? AFTER_NEGATION : AFTER_OPENER;
   const list = readListAfter(folded, opener, names, syntax);
   const claim = list.slice(0, countClaimedNames(folded, opener, list));
-  return claim.filter(({ end }) => NAME_END.test(folded.slice(end)));
+  return claim.filter(({ end }) => isFollowedBy(NAME_END, folded, end));
 }
 
 /**
@@ -68,7 +76,7 @@ function countClaimedNames(folded: string, opener: Marker, list: Span[]): number
   const connectors = getConnectors(folded, list);
   const commaIndex = connectors.findIndex((connector) => connector.includes(","));
   if (commaIndex === -1) return list.length;
-  if (isPrecededBy(INSIDE_COMMA_LIST, folded, opener.start)) return commaIndex + 1;
+  if (!isPrecededBy(SENTENCE_START, folded, opener.start)) return commaIndex + 1;
   if (folded.slice(opener.end, list[0]?.start).includes(":")) return list.length;
 
   const conjunctionIndex = connectors.findIndex((connector) => CONJUNCTION.test(connector));
@@ -82,7 +90,7 @@ function countClaimedNames(folded: string, opener: Marker, list: Span[]): number
 function readClaimBefore(folded: string, closer: Marker, names: Span[]): Span[] {
   const isVerb = closer.kind === "freeFromVerb";
   const list = readListBefore(folded, closer, names, BEFORE_CLOSER);
-  if (!list[0] || !(isVerb || isWordBoundary(folded, closer.end))) return [];
+  if (!list[0]) return [];
 
   const connectors = getConnectors(folded, list);
   const isOneList =
@@ -90,15 +98,11 @@ function readClaimBefore(folded: string, closer: Marker, names: Span[]): Span[] 
     connectors.every((connector) => !connector.includes(","));
   const isOwnSentence =
     isPrecededBy(SENTENCE_START, folded, list[0].start) &&
-    (isVerb || (isOneList && SENTENCE_END.test(folded.slice(closer.end))));
+    (isVerb || (isOneList && isFollowedBy(SENTENCE_END, folded, closer.end)));
   return isOwnSentence ? list : list.slice(-1);
 }
 
 /** Returns the text between each name of `list` and the next. */
 function getConnectors(folded: string, list: Span[]): string[] {
   return list.slice(1).map((name, index) => folded.slice(list[index]?.end, name.start));
-}
-
-function isPrecededBy(pattern: RegExp, folded: string, index: number): boolean {
-  return pattern.test(getTextBefore(folded, index, CONTEXT_LENGTH));
 }
