@@ -38,7 +38,8 @@ export function getCustomNames({ label, synonyms }: CustomTerm): string[] {
 }
 
 export function createCustomTermList(term: CustomTerm): TermList {
-  const names = getCustomNames(term);
+  // The preset's own list finds a preset's name, with its exclusions: 밀, but not 메밀.
+  const names = getCustomNames(term).filter((name) => !findPresetId(name));
   return {
     terms: names,
     // A derived form matches as a whole word, so that "peas" finds "pea" but not "peanut".

@@ -11,7 +11,7 @@ import type { Span } from "./text/spans";
 const PUNCTUATION =
   /(\d(?:[.,]\d+)+|\b(?:no|vit|st|(?<![a-z] )[a-z])\.(?= ?\w))|[,;:.!。·※|()[\]{}<>【】\n]/g;
 const QUANTITY_HEADINGS =
-  /(?:less\s+than\s+[\d.]+ ?%|[\d.]+ ?%\s+or\s+less)(?:\s+of)?(?:\s+each\s+of)?(?:\s+the\s+following)?/g;
+  /(?:less\s+than\s+[\d.]+ ?%|[\d.]{1,4} ?%\s+or\s+less)(?:\s+of)?(?:\s+each\s+of)?(?:\s+the\s+following)?/g;
 /** The words of a precaution's sentence around the statement: "Made in", "시설에서 만듭니다". */
 const PRECAUTION_HEAD = /\b(?:this|made|produced|manufactured|processed|pack(?:ag)?ed)\b[a-z\s]*$/;
 const PRECAUTION_TAIL = /^[가-힣\s]{0,40}?(?:니\s*다|있\s*음|[어해]\s*요)|^[가-힣 ]*/;

@@ -69,7 +69,7 @@ export function addChip(text: string, ingredient: string): string {
     if (findListedChips(edited).some(({ start }) => start === head.length)) return edited;
   }
   // There is no list, or a statement follows it so closely that it would absorb the addition.
-  return `${addition}.\n${text}`;
+  return joinAsSentences(addition, text);
 }
 
 /** Joins the text around a removed chip, without one of the chip's two separators. */
@@ -86,7 +86,7 @@ function joinNeighbours(before: string, after: string): string {
 }
 
 function joinAsSentences(before: string, after: string): string {
-  return `${before.replace(TRAILING_COMMA, "").trimEnd()}. ${after.replace(LEADING_COMMA, "")}`;
+  return `${before.replace(TRAILING_COMMA, "").trimEnd()}.\n${after.replace(LEADING_COMMA, "")}`;
 }
 
 function countChips(text: string): number {

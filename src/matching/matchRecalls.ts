@@ -4,7 +4,7 @@ import type { RecallEntry } from "@/types/records";
 import { formatBarcode } from "./barcodes";
 import { groupBy } from "./groupBy";
 import { memoizeByInstance } from "./memoize";
-import { getNameWords, getProductKeys, isSimilar, toNameKey } from "./recallKeys";
+import { createSimilarityTest, getNameWords, getProductKeys, toNameKey } from "./recallKeys";
 
 type Basis = RecallMatch["matchBasis"];
 
@@ -79,33 +79,36 @@ function filterByProduct(
   manufacturer: string,
 ): NoticeKey[] {
   return getProductKeys(productName).flatMap((name) => {
-    const nameAndManufacturer = name + manufacturer;
+    const isSimilarName = createSimilarityTest(name);
+    const isSimilarProduct = createSimilarityTest(name + manufacturer);
     return keys.filter(
       (key) =>
-        isSimilar(key.nameAndManufacturer, nameAndManufacturer) ||
+        isSimilarProduct(key.nameAndManufacturer) ||
         // Either source can append a branch or an address to the company's name.
         ((manufacturer.includes(key.manufacturer) || key.manufacturer.includes(manufacturer)) &&
-          isSimilar(key.name, name)),
+          isSimilarName(key.name)),
     );
   });
 }
 
 function filterByTypedName(keys: NoticeKey[], typedName: string): NoticeKey[] {
   const words = getNameWords(typedName);
-  const byName = getProductKeys(typedName).flatMap((name) =>
-    keys.filter((key) => {
-      const nameWithoutManufacturer = name.replace(key.manufacturer, "");
-      return (
-        matchesName(key, name) ||
-        (nameWithoutManufacturer !== name && matchesName(key, nameWithoutManufacturer))
-      );
-    }),
-  );
+  const byName = getProductKeys(typedName).flatMap((name) => {
+    const matchesName = createNameTest(name);
+    return keys.filter((key) => matchesName(key) || matchesWithoutManufacturer(key, name));
+  });
   return [...byName, ...keys.filter((key) => containsWords(key, words))];
 }
 
-function matchesName(key: NoticeKey, name: string): boolean {
-  return containsPart(key.name, name) || isSimilar(key.name, name);
+function createNameTest(name: string): (key: NoticeKey) => boolean {
+  const isSimilarName = createSimilarityTest(name);
+  return (key) => containsPart(key.name, name) || isSimilarName(key.name);
+}
+
+function matchesWithoutManufacturer(key: NoticeKey, name: string): boolean {
+  if (!name.includes(key.manufacturer)) return false;
+  const matchesName = createNameTest(name.replace(key.manufacturer, ""));
+  return matchesName(key);
 }
 
 /** Finds words in another order, and a product's name beside a part of its maker's. */

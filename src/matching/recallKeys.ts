@@ -1,6 +1,7 @@
 import { distance } from "fastest-levenshtein";
 
-const MIN_SIMILARITY_PERCENT = 85;
+/** A similarity of 0.85, as the share of the longer key that may differ. */
+const MAX_EDIT_PERCENT = 15;
 
 const KOREAN_LEGAL_FORMS =
   /(?:^|\()[주유사재합]\)|(?:주식|유한책임|유한|합자|합명)회사|[농어]업회사법인|영[농어]조합(?:법인)?|[사재]단법인/g;
@@ -28,15 +29,29 @@ export function toNameKey(name: string): string {
 /** Returns the keys of a product name with and without its bracketed parts. */
 export function getProductKeys(name: string): string[] {
   const bareName = name.normalize("NFKC").replace(BRACKETED_TEXT, " ");
-  return [...new Set([name, bareName])].map(toNameKey).filter((key) => key !== "");
+  return [...new Set([name, bareName].map(toNameKey))].filter((key) => key !== "");
 }
 
-/** True when the normalised Levenshtein similarity of two keys is at least 0.85. */
-export function isSimilar(first: string, second: string): boolean {
-  const length = Math.max(first.length, second.length);
-  const maxDistance = Math.floor((length * (100 - MIN_SIMILARITY_PERCENT)) / 100);
-  if (maxDistance === 0) return first === second;
-  // The distance is at least the difference in length, which rules out most pairs cheaply.
-  if (Math.abs(first.length - second.length) > maxDistance) return false;
-  return distance(first, second) <= maxDistance;
+/** Returns a test for a normalised Levenshtein similarity of at least 0.85 to `query`. */
+export function createSimilarityTest(query: string): (key: string) => boolean {
+  // An edit changes at most one piece of `query`. With one piece more than the possible edits, a
+  // similar key contains a piece unchanged, which rules out most keys without their distance.
+  const maxEditCount = Math.floor((query.length * MAX_EDIT_PERCENT) / (100 - MAX_EDIT_PERCENT));
+  const pieces = splitEvenly(query, maxEditCount + 1);
+
+  return (key) => {
+    const maxDistance = (Math.max(key.length, query.length) * MAX_EDIT_PERCENT) / 100;
+    return (
+      Math.abs(key.length - query.length) <= maxDistance &&
+      pieces.some((piece) => key.includes(piece)) &&
+      distance(key, query) <= maxDistance
+    );
+  };
+}
+
+function splitEvenly(text: string, pieceCount: number): string[] {
+  const pieceLength = text.length / pieceCount;
+  return Array.from({ length: pieceCount }, (_, index) =>
+    text.slice(Math.round(index * pieceLength), Math.round((index + 1) * pieceLength)),
+  );
 }

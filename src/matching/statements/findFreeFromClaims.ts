@@ -25,7 +25,7 @@ const BEFORE_CLOSER: ListSyntax = {
 };
 
 /** What follows a complete name. "No milk chocolate" says nothing about milk. */
-const NAME_END = /^ *(?:$|[\n.,;!/&)\]*]|(?:n?or|and|added|ingredients|products|derivatives)\b)/;
+const NAME_END = /^ *(?:$|[\n.,;!·/&)\]*]|(?:n?or|and|added|ingredients|products|derivatives)\b)/;
 const CONJUNCTION = /^-?,?\s*(?:(?:n?or|and)\b|&)/;
 /** A sentence's start, with any subject such as "This product is". */
 const SENTENCE_START =

@@ -3,7 +3,7 @@ import type { SearchText } from "../text/searchText";
 import { containsSpan } from "../text/spans";
 import type { Span } from "../text/spans";
 import { isValidOccurrence } from "./occurrenceRules";
-import { BUCKET_KEY_LENGTH } from "./termIndex";
+import { scanKey } from "./termIndex";
 import type { IndexedTerm, TermIndex } from "./termIndex";
 
 export interface TermOccurrence<Value> extends Span {
@@ -36,21 +36,12 @@ export function findTerms<Value>(
 }
 
 function findCandidates<Value>(index: TermIndex<Value>, text: SearchText): Candidate<Value>[] {
-  const candidates: Candidate<Value>[] = [];
-  if (index.size === 0) return candidates;
-
-  const { key, folded } = text;
-  for (let start = 0; start < key.length; start++) {
-    const maxEnd = Math.min(start + BUCKET_KEY_LENGTH, key.length);
-    for (let end = start + 1; end <= maxEnd; end++) {
-      index.get(key.slice(start, end))?.forEach((term) => {
-        if (!key.startsWith(term.key, start)) return;
-        const span = toFoldedSpan(text, start, start + term.key.length);
-        if (isValidOccurrence(folded, span, term.role)) candidates.push({ ...span, term });
-      });
-    }
-  }
-  return candidates;
+  return scanKey(index, text.key)
+    .map(({ term, start: keyStart }) => {
+      const { start, end } = toFoldedSpan(text, keyStart, keyStart + term.key.length);
+      return { start, end, term };
+    })
+    .filter((candidate) => isValidOccurrence(text.folded, candidate, candidate.term.role));
 }
 
 function isExclusion({ term }: Candidate<unknown>): boolean {

@@ -31,10 +31,19 @@ export interface IndexedTerm<Value> {
   group: TermGroup<Value>;
 }
 
-/** Terms by the first `BUCKET_KEY_LENGTH` characters of their key. */
-export type TermIndex<Value> = ReadonlyMap<string, IndexedTerm<Value>[]>;
+interface KeyMatch<Value> {
+  term: IndexedTerm<Value>;
+  start: number;
+}
 
-export const BUCKET_KEY_LENGTH = 2;
+/** The terms that begin with one character. */
+interface TermBucket<Value> {
+  oneCharacterTerms: IndexedTerm<Value>[];
+  termsBySecondCharacter: Map<number, IndexedTerm<Value>[]>;
+}
+
+/** Buckets by character code, so that a scan compares only terms whose first two characters fit. */
+export type TermIndex<Value> = ReadonlyMap<number, TermBucket<Value>>;
 
 const TERM_ROLES: readonly TermRole[] = [
   "terms",
@@ -51,8 +60,32 @@ export function createTermIndex<Value>(groups: readonly TermGroup<Value>[]): Ter
       (group.list[role] ?? []).map((term) => ({ key: toSearchKey(term), role, group })),
     ),
   );
-  return groupBy(
-    terms.filter(({ key }) => key !== ""),
-    ({ key }) => key.slice(0, BUCKET_KEY_LENGTH),
+  const nonBlankTerms = terms.filter(({ key }) => key !== "");
+  const termsByFirstCharacter = groupBy(nonBlankTerms, ({ key }) => key.charCodeAt(0));
+  return new Map(
+    Array.from(termsByFirstCharacter, ([code, bucketTerms]) => [code, createBucket(bucketTerms)]),
   );
+}
+
+/** Returns every indexed term that occurs in `key`, with the index at which it starts. */
+export function scanKey<Value>(index: TermIndex<Value>, key: string): KeyMatch<Value>[] {
+  const matches: KeyMatch<Value>[] = [];
+  for (let start = 0; start < key.length; start++) {
+    const bucket = index.get(key.charCodeAt(start));
+    if (!bucket) continue;
+
+    bucket.oneCharacterTerms.forEach((term) => matches.push({ term, start }));
+    bucket.termsBySecondCharacter.get(key.charCodeAt(start + 1))?.forEach((term) => {
+      if (key.startsWith(term.key, start)) matches.push({ term, start });
+    });
+  }
+  return matches;
+}
+
+function createBucket<Value>(terms: IndexedTerm<Value>[]): TermBucket<Value> {
+  const longerTerms = terms.filter(({ key }) => key.length > 1);
+  return {
+    oneCharacterTerms: terms.filter(({ key }) => key.length === 1),
+    termsBySecondCharacter: groupBy(longerTerms, ({ key }) => key.charCodeAt(1)),
+  };
 }

@@ -1,0 +1,77 @@
+import { findUncheckedCustomTerms, hasAllergenStatement, isLanguageSupported } from "./coverage";
+
+describe("isLanguageSupported", () => {
+  it.each([
+    "wheat flour, peanut oil",
+    "melatonin",
+    "sildenafil",
+    "jalapeño, salt",
+    "E250, E330",
+    "우유",
+    "비타민C, α-토코페롤, 大豆油, 정제소금",
+  ])("accepts %j", (text) => {
+    expect(isLanguageSupported(text)).toBe(true);
+  });
+
+  it.each([
+    "lait, sucre",
+    "sucre, glucose, dextrose, lactose, lait",
+    "harina de trigo, azúcar",
+    "Butter, Haselnusskerne",
+    "farina, latte, sale",
+    "bột mì, đường, sữa",
+    "tepung terigu, gula",
+    "unga wa ngano, sukari",
+    "花生、白砂糖、食用盐",
+    "小麦粉、砂糖、vitamin C",
+    "แป้งสาลี น้ำตาล",
+    "мука, сахар",
+    "12, 34%",
+    "",
+  ])("refuses %j", (text) => {
+    expect(isLanguageSupported(text)).toBe(false);
+  });
+});
+
+describe("hasAllergenStatement", () => {
+  it.each([
+    ["ingredients", "밀가루, 설탕\n밀, 우유 함유"],
+    ["ingredients", "flour, sugar. Contains wheat and almond ingredients."],
+    ["ingredients", "쌀, 소금. 알레르기 유발물질: 없음"],
+    ["allergens", "대두"],
+    ["allergens", "없음"],
+  ])("is true for the %s text %j", (kind, text) => {
+    expect(hasAllergenStatement([{ id: "label", kind, text }])).toBe(true);
+  });
+
+  it.each([
+    ["ingredients", "우유, 아스파탐(페닐알라닌 함유)"],
+    ["ingredients", "우유 10% 함유, 호두 함유량 5%"],
+    ["ingredients", "water, contains 2% or less of milk"],
+    ["ingredients", "sugar, lecithin (contains soy)"],
+    ["ingredients", "Contains oats, honey, salt"],
+    ["ingredients", "rice. May contain peanuts."],
+    ["allergens", " "],
+    ["allergens", "알수없음"],
+    ["recallReason", "우유 함유"],
+  ])("is false for the %s text %j", (kind, text) => {
+    expect(hasAllergenStatement([{ id: "label", kind, text }])).toBe(false);
+  });
+});
+
+describe("findUncheckedCustomTerms", () => {
+  it.each([
+    ["kiwi", "설탕, 비타민C, DHA"],
+    ["키위", "sugar, salt"],
+  ])("returns %j for the label %j", (label, text) => {
+    const terms = [{ id: "custom", label, synonyms: [] }];
+    expect(findUncheckedCustomTerms(terms, text)).toEqual(terms);
+  });
+
+  it.each([
+    ["kiwi", ["키위"]],
+    ["peanut", []],
+  ])("counts %j with the synonyms %j as checked on a Korean label", (label, synonyms) => {
+    expect(findUncheckedCustomTerms([{ id: "custom", label, synonyms }], "설탕")).toEqual([]);
+  });
+});
