@@ -35,6 +35,11 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["**/*.test.tsx", "<rootDir>/src/device/**/*.test.ts"],
     resolver: "react-native-worklets/jest/resolver",
+    // Metro resolves this source too. Babel cannot find the worklets in the compiled `main`.
+    moduleNameMapper: {
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transformIgnorePatterns,

@@ -1,34 +1,30 @@
-import { act, cleanup, render, screen } from "@testing-library/react-native";
+import { act, cleanupAsync, render, screen } from "@testing-library/react-native";
 import axios from "axios";
 
 import { App } from "@/App";
-import { createProfileStore, createSettingsStore } from "@/db/userStores";
-import type { AllergenProfile } from "@/types/allergens";
 import type { KeyValueStorage, Services } from "@/types/services";
-import type { Settings } from "@/types/settings";
 
 import { createStandInCameraServices } from "../dev/camera/createStandInCameraServices";
 import { createDevSettingsStore } from "../dev/devSettings";
 import type { DevSettings } from "../dev/devSettings";
 import { createStandInServices } from "../dev/services/createStandInServices";
 import { createMemoryStorage } from "../dev/services/memoryStorage";
+import { seedUserData } from "../dev/services/seedUserData";
+import type { UserDataSeed } from "../dev/services/seedUserData";
 import { createStandInAdSlot } from "../dev/services/standInAdSlot";
 import { standInSystem } from "../dev/services/standInSystem";
 import { emitAppState, emitHardwareBack, setDeviceLanguage } from "./deviceMocks";
 
+export { ADVERTISING_ID } from "../dev/services/seedUserData";
+
 /** 9 January 2027, 14:32 local time. */
 export const START_TIME = new Date(2027, 0, 9, 14, 32);
-export const ADVERTISING_ID = "00000000-0000-4000-8000-00000000ad1d";
 
 const BARCODE_TYPES_BY_LENGTH = { 8: "ean8", 12: "upc_a" };
 
-interface RenderAppOptions {
+interface RenderAppOptions extends UserDataSeed {
   devSettings?: Partial<DevSettings>;
   storage?: KeyValueStorage;
-  profile?: Partial<AllergenProfile>;
-  settings?: Partial<Settings>;
-  /** Leaves the disclaimer unaccepted. */
-  isFirstRun?: boolean;
   language?: string;
   /** Replaces stand-ins. */
   services?: Partial<Services>;
@@ -58,7 +54,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   let services: Services;
 
   async function launchApp() {
-    cleanup();
+    await cleanupAsync();
     const onRequest = (config) => requests.push(formatRequest(config));
     services = {
       ...createStandInServices({ devSettings, storage, latencyMs: 0, onRequest }),
@@ -76,7 +72,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   }
 
   setDeviceLanguage(language);
-  await seedStorage(storage, options);
+  await seedUserData(storage, options);
   await launchApp();
 
   return {
@@ -98,23 +94,6 @@ export async function renderApp(options: RenderAppOptions = {}) {
     /** Unmounts the App and renders a new one, with new services, on the same storage. */
     relaunch: launchApp,
   };
-}
-
-async function seedStorage(storage, { isFirstRun, settings, profile }) {
-  const acceptance = !isFirstRun && {
-    disclaimerAcceptedAt: new Date().toISOString(),
-    advertisingId: ADVERTISING_ID,
-  };
-  if (acceptance || settings) {
-    await createSettingsStore(storage).updateRecord((stored) => ({
-      ...acceptance,
-      ...stored,
-      ...settings,
-    }));
-  }
-  if (profile) {
-    await createProfileStore(storage).updateRecord((stored) => ({ ...stored, ...profile }));
-  }
 }
 
 function spyOnMethods(service) {

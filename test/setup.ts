@@ -6,7 +6,7 @@ jest.mock("react-native-reanimated", () => ({
   // The library's mock lacks this hook.
   useReducedMotion: () => false,
 }));
-jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
+jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock").bottomSheetMock);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,

@@ -62,7 +62,7 @@ export function DevMenuScreen({
           <ListRow
             icon="calendar-arrow-left"
             title="Age data by two days"
-            subtitle="Outdates the history and the cached lists, then restarts"
+            subtitle="History and cached lists; restarts the app"
             onPress={backdateAndRestart}
           />
           <ListRow

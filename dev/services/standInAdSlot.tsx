@@ -4,7 +4,7 @@ import type { ViewStyle } from "react-native";
 import { match } from "ts-pattern";
 
 import { Text } from "@/components/typography/Text";
-import { RADIUS } from "@/constants/theme";
+import { RADIUS, SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
 import { useTranslator } from "@/hooks/useTranslator";
 import type { AdSlot } from "@/types/ads";
@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     width: 320,
     maxWidth: "100%",
   },
-  banner: { height: 50, borderRadius: RADIUS.tag },
+  banner: { height: 50, marginBottom: SPACING.sm, borderRadius: RADIUS.tag },
   interstitial: { height: 480, flexShrink: 1, borderRadius: RADIUS.card },
 });
