@@ -6,12 +6,12 @@ import { Platform } from "react-native";
 
 import { App } from "@/App";
 
-import { polyfillTextInputState } from "./browser/polyfillTextInputState";
+import { installBrowserShims } from "./browser/installBrowserShims";
 import { DevMenu } from "./menu/DevMenu";
 import { createDevServices } from "./services/createDevServices";
 import { loadDevSettingsStore } from "./storedDevSettings";
 
-if (Platform.OS === "web") polyfillTextInputState();
+if (Platform.OS === "web") installBrowserShims();
 
 const environmentPromise = loadDevSettingsStore(AsyncStorage).then((devSettings) => ({
   devSettings,

@@ -38,6 +38,27 @@
       textarea:focus {
         outline: none;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+      /* react-native-web's Switch has a thin track, and ignores `thumbColor` while it is on. */
+      div:has(> [role="switch"]) {
+        width: 48px !important;
+        height: 28px !important;
+        > :nth-child(1) {
+          height: 100%;
+          border-radius: 14px !important;
+        }
+        > :nth-child(2) {
+          background-color: white !important;
+          scale: 1.2;
+          translate: 4px;
+        }
+        &:has(:checked) > :nth-child(2) {
+          translate: -4px;
+        }
+      }
     </style>
   </head>
   <body>

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
   },
   banner: { height: 50, marginBottom: SPACING.sm, borderRadius: RADIUS.tag },
-  interstitial: { height: 480, flexShrink: 1, borderRadius: RADIUS.card },
+  interstitial: { height: 480, flexShrink: 1, marginVertical: "auto", borderRadius: RADIUS.card },
 });
