@@ -20,7 +20,8 @@ const outputDirectory = createTemporaryDirectory();
 runExpo([
   "export",
   "--source-maps",
-  `--output-dir=${outputDirectory}`,
+  "--output-dir",
+  outputDirectory,
   ...(hasHermesCompiler ? [] : ["--no-bytecode"]),
 ]);
 
