@@ -85,12 +85,15 @@ describe("terms", () => {
 });
 
 describe("exclusions", () => {
-  it.each(["cocoa butter", "sugar, cocoa\nbutter, salt", "water, coconut milk", "코코아버터"])(
-    "finds no milk in %j",
-    (text) => {
-      expect(getIds(text)).not.toContain("milk");
-    },
-  );
+  it.each([
+    "cocoa butter",
+    "sugar, cocoa\nbutter, salt",
+    "water, coconut milk",
+    "dark chocolate (sugar, cocoa butter)",
+    "설탕 코코아버터 소금 쌀",
+  ])("finds no milk in %j", (text) => {
+    expect(getIds(text)).not.toContain("milk");
+  });
 
   it("cancels only the excluded occurrence", () => {
     const [match] = matchText("cocoa butter, butter");
@@ -103,6 +106,7 @@ describe("exclusions", () => {
     ["cocoa - butter", "milk"],
     ["wheat soy milk egg", "milk"],
     ["CONTAINS: WHEAT, SOY\nMILK, EGG", "milk"],
+    ["밀가루 땅콩 버터 설탕", "milk"],
     ["goatmilk", "milk"],
     ["hazelnut milk chocolate, sugar", "milk"],
     ["밀 크림 설탕", "wheat"],

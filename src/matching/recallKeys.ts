@@ -32,21 +32,18 @@ export function getProductKeys(name: string): string[] {
   return [...new Set([name, bareName].map(toNameKey))].filter((key) => key !== "");
 }
 
-/** Returns a test for a normalised Levenshtein similarity of at least 0.85 to `query`. */
+/** Returns a test for a normalised Levenshtein similarity of at least 0.85 to the key `query`. */
 export function createSimilarityTest(query: string): (key: string) => boolean {
   // An edit changes at most one piece of `query`. With one piece more than the possible edits, a
   // similar key contains a piece unchanged, which rules out most keys without their distance.
   const maxEditCount = Math.floor((query.length * MAX_EDIT_PERCENT) / (100 - MAX_EDIT_PERCENT));
   const pieces = splitEvenly(query, maxEditCount + 1);
+  // A key holds only letters and digits, so a piece needs no escaping.
+  const anyPiece = new RegExp(pieces.join("|"));
 
-  return (key) => {
-    const maxDistance = (Math.max(key.length, query.length) * MAX_EDIT_PERCENT) / 100;
-    return (
-      Math.abs(key.length - query.length) <= maxDistance &&
-      pieces.some((piece) => key.includes(piece)) &&
-      distance(key, query) <= maxDistance
-    );
-  };
+  return (key) =>
+    anyPiece.test(key) &&
+    distance(key, query) * 100 <= Math.max(key.length, query.length) * MAX_EDIT_PERCENT;
 }
 
 function splitEvenly(text: string, pieceCount: number): string[] {

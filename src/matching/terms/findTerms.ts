@@ -30,7 +30,7 @@ export function findTerms<Value>(
     const enclosing = exclusions.filter(
       (exclusion) => exclusion.term.group === term.group && containsSpan(exclusion, candidate),
     );
-    if (enclosing.some((exclusion) => exclusion.term.role === "exclusions")) return [];
+    if (!enclosing.every(isAmbiguous)) return [];
     return [{ start, end, value: term.group.value, ambiguousExclusion: enclosing[0] }];
   });
 }
@@ -46,4 +46,9 @@ function findCandidates<Value>(index: TermIndex<Value>, text: SearchText): Candi
 
 function isExclusion({ term }: Candidate<unknown>): boolean {
   return term.role === "exclusions" || term.role === "ambiguousExclusions";
+}
+
+/** Written as one word, "soymilk" is not ambiguous. */
+function isAmbiguous({ term, start, end }: Candidate<unknown>): boolean {
+  return term.role === "ambiguousExclusions" && end - start > term.key.length;
 }

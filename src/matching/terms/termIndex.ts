@@ -70,14 +70,19 @@ export function createTermIndex<Value>(groups: readonly TermGroup<Value>[]): Ter
 /** Returns every indexed term that occurs in `key`, with the index at which it starts. */
 export function scanKey<Value>(index: TermIndex<Value>, key: string): KeyMatch<Value>[] {
   const matches: KeyMatch<Value>[] = [];
+  const addMatches = (terms: IndexedTerm<Value>[], start: number): void => {
+    for (const term of terms) {
+      if (key.startsWith(term.key, start)) matches.push({ term, start });
+    }
+  };
+
   for (let start = 0; start < key.length; start++) {
     const bucket = index.get(key.charCodeAt(start));
     if (!bucket) continue;
 
-    bucket.oneCharacterTerms.forEach((term) => matches.push({ term, start }));
-    bucket.termsBySecondCharacter.get(key.charCodeAt(start + 1))?.forEach((term) => {
-      if (key.startsWith(term.key, start)) matches.push({ term, start });
-    });
+    const longerTerms = bucket.termsBySecondCharacter.get(key.charCodeAt(start + 1));
+    if (bucket.oneCharacterTerms.length > 0) addMatches(bucket.oneCharacterTerms, start);
+    if (longerTerms) addMatches(longerTerms, start);
   }
   return matches;
 }

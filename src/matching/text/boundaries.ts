@@ -40,10 +40,11 @@ export function isLineWrap(folded: string, index: number): boolean {
   return lines.every((line) => line.trim() !== "") && lines.some(hasListComma);
 }
 
-/** True when `index` is on a line of several words, in a text that has no list commas. */
+/** True when `index` is on a line of several words and no comma, in a text with no list commas. */
 export function isInSpaceSeparatedList(folded: string, index: number): boolean {
-  const wordCount = getLine(folded, index).match(WORDS)?.length ?? 0;
-  return wordCount >= MIN_LIST_WORD_COUNT && !hasListComma(folded);
+  const line = getLine(folded, index);
+  if (line.includes(",") || hasListComma(folded)) return false;
+  return (line.match(WORDS)?.length ?? 0) >= MIN_LIST_WORD_COUNT;
 }
 
 /** Commas inside brackets and numbers do not count. */
