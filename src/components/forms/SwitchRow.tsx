@@ -18,6 +18,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={value}
           onValueChange={onValueChange}
