@@ -42,8 +42,8 @@ const MATCH_PHRASES: Record<string, LocalizedText> = {
     ko: "회수 공고에 미표시 성분으로 나와 있어요",
   },
   [MATCH_DESCRIPTIONS.probable]: {
-    en: "is a common source of one of the ingredients",
-    ko: "원재료 중 하나를 만드는 데 흔히 쓰여요",
+    en: "may be part of one of the ingredients",
+    ko: "원재료 중 하나에 들어 있을 수 있어요",
   },
   [MATCH_DESCRIPTIONS.precautionary]: {
     en: "appears in a may-contain or shared-facility statement",
@@ -67,18 +67,18 @@ const SENTENCE_WRITERS: Record<
     ko: `${name} 성분이 국내 반입차단 목록에 있어요. ${detail}`,
   }),
   allergy: ({ name }, phrase) => ({
-    en: `${name}, which is on your list, ${phrase.en}.`,
-    ko: `내 목록에 있는 ${name} 성분이 ${phrase.ko}.`,
+    en: `${name} ${phrase.en}.`,
+    ko: `${name} 성분이 ${phrase.ko}.`,
   }),
   hazard: ({ name, matchedTerms = [], detail = "" }) => ({
-    en: `The ingredients name ${matchedTerms[0] ?? name}. ${detail}`,
-    ko: `원재료에 ${matchedTerms[0] ?? name} 성분이 적혀 있어요. ${detail}`,
+    en: `The ingredients include ${matchedTerms[0] ?? name}. ${detail}`,
+    ko: `원재료에 ${name} 성분이 적혀 있어요. ${detail}`,
   }),
 };
 
 const CLOSING_SENTENCES: Partial<Record<SignalCategory, LocalizedText>> = {
   recall: {
-    en: "A notice usually covers one lot, so compare its dates with your pack.",
+    en: "Most recalls cover one lot, so compare the dates with your pack.",
     ko: "공고는 보통 특정 제조분에만 해당하니 포장에 적힌 날짜와 비교해 보세요.",
   },
   importBan: {

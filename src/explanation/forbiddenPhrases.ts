@@ -14,10 +14,12 @@ const VERDICTS: PhrasePatterns = {
     /\b(harmless|harmful|danger(ous)?|hazardous|(non-?)?toxic|poisonous|deadly|risky|benign)\b/,
     /\b((un)?health(y|ier|iest|ful)|wholesome|nutritious|inedible|reassur\w+|rest assured)\b/,
     /\b(no|not an?|any|zero|low|little|minimal|negligible|small|moderate|medium|high|serious|significant)(er)?[ -](health )?(risk|threat)/,
-    /\brisk[ -]free\b|\brisk (is|seems|appears|level)\b/,
+    /\brisk level\b|\brisk(:| (\w+ ){0,4}(is|seems|appears|remains))( |$)|[a-z]-friendly\b/,
+    /(\b(no|not|never|cannot|unlikely|without)|n't) (\w+ ){0,3}(harm|hurt|reactions?|problems?|(side|ill|adverse) effects?)\b/,
+    /(\bnot|n't) (\w+ ){0,3}concern|\btolerat\w+|\bgras\b|\bpeace of mind\b|\btoo (low|small) to\b/,
     /\b(worry|worried|worrying|worrisome)\b|\b(no|not a) (problem|issue|concern|(cause|reason|need) (for|to))/,
-    /\b(is|are|it's|be|seems?|looks?) (not |\w+ly )?(fine|ok|okay|good|bad|alright|all right|all clear)\b/,
-    /\b(good|bad|better|best|great|poor|excellent) (choice|option|product|snack|quality|for)\b/,
+    /\b(is|are|it's|be|seems?|looks?) (not |\w+ly )?(fine|ok|okay|good|bad|alright|all right|all clear|clean)\b/,
+    /\b(good|bad|better|best|great|decent|poor|excellent) (choice|option|product|snack|quality|for)\b/,
     /\b(fine|ok|okay|fit|unfit|suitable|acceptable) (to (eat|drink|consume|buy|give)|for (human )?consumption)/,
     /[✅✔✓❌👍👎⚠🚫]/u,
   ],
@@ -27,7 +29,9 @@ const VERDICTS: PhrasePatterns = {
     /(?<![우함두분])[유무]해(하|한|해|합|할)|해[롭로][지다습워운울]/,
     /(건강|몸)에[는도]?(안)?(좋|나[쁘빠쁜쁠쁩])|건강한/,
     /괜찮|걱정|염려(하지|마|없|안)|(문제|이상)[가는은이도]?(전혀)?(없|되지않)/,
-    /(좋은|나쁜|훌륭한|우수한|불량)(제품|식품|선택|간식)|믿고|믿을(수|만)/,
+    /[고저]위험|위험성?이있는|우려(할(수준|필요|정도)|[가는]?없|하지)|무방|마음놓|부담없|치명|신경쓰지/,
+    /(영향|해가|지장|부작용|반응)[이은을]?(거의|전혀)?(없|주지않|미치지않|일으키지않|나타나지않)/,
+    /(좋은|나쁜|훌륭한|우수한|불량)(제품|식품|선택|간식)|(으로|기에?)[는도]?좋[아습]|믿고|믿을(수|만)/,
   ],
 };
 
@@ -42,23 +46,24 @@ const SCORES: PhrasePatterns = {
   ko: [/점수|평점|별점|만점|등급|순위|\d점/],
 };
 
+/** The only thing that the text may ask of the reader is to check or compare information. */
 const DIRECT_ADVICE: PhrasePatterns = {
   en: [
-    /(^|[,;:–—] ?|\b(please|so|just) )(avoid|eat|drink|consume|enjoy|buy|skip|discard|return|throw|dispose|stop|limit|choose|refrain|keep (it|this|away))\b/,
-    /(^|[,;:–—] ?|\b(please|so|and) )(do not|don't|never) (eat|drink|consume|buy|purchase|use|take|give|feed|serve|order)\b/,
-    /\b(you|your \w+) (should|must|can|may|might|could|need|ought|have to)(not|n't|'t)? (\w+ ){0,3}(eat|drink|consume|have|enjoy|buy|purchase|avoid|skip|limit|give|feed|serve|take|use|return|discard|stop)\b/,
+    /(^|[,;:–—] ?|\b(so|just|always) )(avoid|eat|drink|consume|enjoy|buy|skip|discard|return|throw|dispose|stop|limit|choose|pick|opt|refrain|keep|consider|try|watch|monitor|call|take|give|leave|seek|ensure|beware)\b/,
+    /(^|[,;:–—] ?|\bso )(do not|don't|never)\b/,
+    /\b(please|(make|be) sure|you (should|must|need|ought|have to|(may|might) (want|wish))(n't)?)\b(?! (to |also )?(check|compare|confirm|verify|read|note)\b)/,
+    /\b(you|your \w+) (should|must|can|may|might|could)(not|n't|'t)? (\w+ ){0,2}(eat|drink|consume|have|enjoy|buy|purchase|avoid|skip|limit|give|feed|serve|take|return|discard|stop)\b/,
     /\b(i|we)('d| would| do not| don't| \w+ly)? (recommend|suggest|advise|urge)\b/,
-    /\b(best|better|wise|advisable|prudent|good idea) (not )?(to|avoided|left)\b/,
-    /\b(stay away|steer clear|feel free|go ahead|in moderation|with caution|(use|exercise) caution|be (careful|cautious)|alternatives?)\b/,
+    /\b(best|better|wise|smart|sensible|advisable|prudent|good idea) (not )?(to|avoided|left)\b(?! (check|compare))/,
+    /\b(off[ -]limits|stay away|steer clear|feel free|go ahead|in moderation|with caution|(use|exercise) caution|be (careful|cautious)|alternatives?)\b/,
     /\b(avoid|skip|not (eat|drink|consume|buy)) (\w+ing )?(this|the) (product|food|snack|item)\b/,
   ],
   ko: [
-    /드세요|드십시오|드셔도|드셔보|먹어보|먹어도[돼되됩좋]|먹여도|마셔도[돼되됩좋]|즐기세요|즐겨/,
-    /(섭취|구매|구입|복용)(해도|하셔도)[돼되됩좋무]|(드실|섭취하실|먹일)수[있없]/,
-    /(먹으|먹이|마시|피하|삼가|삼가하|버리|줄이|끊으|(섭취|구매|구입|자제|중단|중지|반품|폐기|주의|조심|선택|제한)하)(세요|십시오|시기|시길|시는|셔야)/,
-    /(피해|삼가|삼가해|버려|줄여|(섭취|자제|중단|중지|반품|폐기|주의|조심|선택|제한)해)주(세요|십시오|시기)/,
-    /(먹|드시|먹이|마시|사|주|(섭취|구매|구입|복용|사용)하)지(는)?(마|말아|않는(게|것이|편이))/,
-    /(는게|는것이|편이)(더|가장)?(좋|나아|낫|바람직)|추천|권해드|권장드|드시면안/,
+    /(?<!(확인|비교|참고|대조)(하|해보|해주)|(살펴|읽어)[보주])(세요|십시오|시기바[랍라래]|시길|셔야)/,
+    /드[시셔실]|먹어보|먹어도[돼되됩좋]|먹여도|마셔도[돼되됩좋]|즐[겨길]/,
+    /(섭취|구매|구입|복용)(해도|하셔도)[돼되됩좋]|(섭취하실|먹일)수[있없]|섭취가?(가능|불가)/,
+    /(먹|먹이|마시|(섭취|구매|구입|복용)하)지(는)?(마|말아)/,
+    /(는게|는것이|편이)(더|가장)?(좋|나아|낫|바람직)|추천|권해드|권장드/,
   ],
 };
 
@@ -81,12 +86,17 @@ const ABSENCE_CLAIMS: PhrasePatterns = {
   en: [
     /\bno (other |known |further |additional |matching |active )*(recalls?|allergens?|allerg(y|ies)|hazards?|import bans?|signals?|match(es)?|records?|notices?)\b/,
     /\bno (\w+ ){1,3}(was|were|is|are) (found|detected|present)\b|\bnothing (else|was)\b/,
-    /(\bnot|n't) (been )?(contain|found|present|recalled|banned|blocked)\b|\bcontains no\b/,
+    /(\bnot|n't) (been )?(contain|found|present|recalled|banned|blocked)\b|\b(contains|(it|product) has) no\b(?! \S+ date| label)/,
+    /\bthere (is|are) no (\w+ ){1,3}in (it|this|the (product|ingredients))\b/,
+    /(\bnot|n't) (be )?(affected|(apply to|affect|cover) (your|this))\b|\bunaffected\b/,
     /\bfree (of|from)\b|\b[a-z]+-free\b|\bthe only (allergen|match|signal)\b/,
   ],
   ko: [
     /(들어있|들어가|포함되어있|함유되어있|포함되|함유되|포함하|함유하|발견되|검출되)지(는)?않/,
-    /(성분|물질|원료|기록|공고|이력|신호|항목|알레르기|알레르겐)[은는이가도]?(전혀)?없/,
+    /(성분|물질|원료|기록|공고|이력|신호|항목|특이사항|알레르기|알레르겐)[은는이가도]?(전혀)?없/,
+    // The lookbehind allows "the amount is unknown" and "the label lacks a date".
+    /(?<!수|정보|자료|표시|기한)[은는](전혀)?없/,
+    /이제품[은에]는?해당(되|하)지않/,
     /(회수|차단)대상[이은]아[니닙닌]/,
   ],
 };
@@ -103,14 +113,15 @@ export const FORBIDDEN_PHRASES = [
 export const REPORTED_ADVICE: PhrasePatterns = {
   en: [
     /\b(avoid\w*|recommend\w*|advis(e|es|ed|ing)|advice|(un)?suitable|not suit|cautions?)\b/,
-    /\b(should|must|can|may|ought to|needs? to)(not|n't|'t)? (not |never |only )?(eat|drink|consume|buy|take|limit|skip|stop|refrain|be (eaten|consumed|given|limited|discarded|returned|thrown))\b/,
+    /\bshould(n't)?\b(?! (check|compare|be (checked|compared|noted))\b)|\b(urge|encourage|discourage)[sd]?\b/,
+    /\b(must|can|may|ought to|needs? to)(not|n't|'t)? (not |never |only )?(eat|drink|consume|buy|take|limit|skip|stop|keep|refrain|be (eaten|consumed|given|limited|discarded|returned|thrown))\b/,
     /\bnot to (eat|drink|consume|buy|take|use)\b|\bwarns? (\w+ )*against\b/,
     /\b(consult\w*|doctors?|physicians?|pharmacists?|health ?care|medical)\b/,
   ],
   ko: [
-    /(?<![커계])피(하|해야|할)|삼가|자제|권(고|장|해|합|하)|(주의|조심)(해야|하라|하도록|가필요|문구)/,
+    /(?<![커계])피(하|해야|할)|(?<![인홍수])삼가(?!공|루)|자제[하해할를가]|권(고|장|해|합|하)|(주의|유의|조심)(해야|하라|하도록|가필요|문구)/,
     /(먹|먹이|마시|(섭취|구매|복용)하)(지말|지않도록|지않아야|으?면안)|(먹어|섭취해)서는안|(먹을|섭취할)수[있없]/,
-    /(중단|폐기|반품)해야|(?<!부)(?<!기준에)(?<!규격에)적합(하|한|해|합)/,
+    /섭취[를는가]?(금지|금해|중단|중지)|주면안|(중단|폐기|반품)해야|(?<!부)(?<!기준에)(?<!규격에)적합(하|한|해|합)/,
     /(?<![품료물등내서])의사(?!용|항)|(?<![농제])약사(?!용)|전문[가의]|의료진|상담|진료|의학적/,
   ],
 };

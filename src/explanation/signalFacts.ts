@@ -29,7 +29,7 @@ export const MATCH_DESCRIPTIONS: Record<Signal["matchBasis"], string> = {
   declared: "in the allergen statement",
   ingredient: "in the ingredients",
   recallNotice: "named as undeclared in a recall notice",
-  probable: "an ingredient is often made from it",
+  probable: "an ingredient is usually made from it or may include it",
   precautionary: "in a may-contain or shared-facility statement",
   conditional: "in the ingredients, listed under a condition",
 };
