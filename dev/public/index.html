@@ -53,10 +53,10 @@
         > :nth-child(2) {
           background-color: white !important;
           scale: 1.2;
-          translate: 4px;
+          translate: 4px 4px;
         }
         &:has(:checked) > :nth-child(2) {
-          translate: -4px;
+          translate: -4px 4px;
         }
       }
     </style>
