@@ -21,11 +21,7 @@ export function TorchToggle({ isOn, onChange }: TorchToggleProps): ReactElement 
       onPress={() => onChange(!isOn)}
       style={[styles.toggle, { backgroundColor: isOn ? BRAND_COLORS.amber : BRAND_COLORS.scrim }]}
     >
-      <Icon
-        name={isOn ? "flashlight" : "flashlight-off"}
-        size={22}
-        color={isOn ? BRAND_COLORS.ink : BRAND_COLORS.paper}
-      />
+      <Icon name="flashlight" size={22} color={isOn ? BRAND_COLORS.ink : BRAND_COLORS.paper} />
     </Touchable>
   );
 }

@@ -14,12 +14,15 @@ import { TorchToggle } from "./TorchToggle";
 import { usePhotoCapture } from "./usePhotoCapture";
 import { ViewfinderFrame } from "./ViewfinderFrame";
 
+/** Larger captions would cover the preview on a small phone. */
+const MAX_CAPTION_SCALE = 1.3;
+
 interface ViewfinderProps {
   mode: CameraMode;
   /** Drawn at the top, opposite the torch. */
   leadingControl: ReactElement;
   /** Replaces the hint below the frame. */
-  warning?: string;
+  barcodeWarning?: string;
   onCodeScanned?: (code: ScannedCode) => void;
   onPhotoTaken: (photoUri: string) => void;
   onCameraError: () => void;
@@ -29,7 +32,7 @@ interface ViewfinderProps {
 export function Viewfinder({
   mode,
   leadingControl,
-  warning,
+  barcodeWarning,
   onCodeScanned,
   onPhotoTaken,
   onCameraError,
@@ -37,7 +40,8 @@ export function Viewfinder({
   const { t } = useTranslator();
   const { camera } = useServices();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const { previewRef, isCapturing, capturePhoto } = usePhotoCapture(onPhotoTaken);
+  const { previewRef, isCapturing, captureWarning, capturePhoto } = usePhotoCapture(onPhotoTaken);
+  const warning = captureWarning ?? barcodeWarning;
   useAnnouncement(warning);
 
   return (
@@ -59,12 +63,13 @@ export function Viewfinder({
             role={warning ? "alert" : undefined}
             variant="label"
             weight="semibold"
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}
             style={[styles.caption, warning !== undefined && styles.warning]}
           >
             {warning ?? t(`scan.hint.${mode}`)}
           </Text>
         </View>
-        <Text variant="caption" style={styles.caption}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
           {t(`scan.tip.${mode}`)}
         </Text>
         <Button

@@ -31,7 +31,7 @@ export function ViewfinderFrame({ mode }: { mode: CameraMode }): ReactElement {
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 96 },
   barcode: { width: "82%", maxHeight: 176 },
-  label: { width: "96%" },
+  label: { width: "96%", maxHeight: 320 },
   corner: {
     position: "absolute",
     width: CORNER_SIZE,

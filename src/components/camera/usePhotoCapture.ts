@@ -1,16 +1,17 @@
 import { useRef, useState } from "react";
 import type { RefObject } from "react";
 
-import { useSnackbar } from "@/components/feedback/SnackbarHost";
 import { useServices } from "@/contexts/ServicesContext";
 import { useTranslator } from "@/hooks/useTranslator";
 import type { CameraHandle } from "@/types/camera";
 
 import { discardPhoto } from "./discardPhoto";
+import { useTimedWarning } from "./useTimedWarning";
 
 interface PhotoCapture {
   previewRef: RefObject<CameraHandle | null>;
   isCapturing: boolean;
+  captureWarning: string | undefined;
   /** A call made during a capture, as in a double tap, is ignored. */
   capturePhoto: () => void;
 }
@@ -19,7 +20,7 @@ interface PhotoCapture {
 export function usePhotoCapture(onPhotoTaken: (photoUri: string) => void): PhotoCapture {
   const { t } = useTranslator();
   const { photoFiles } = useServices();
-  const showSnackbar = useSnackbar();
+  const { warning: captureWarning, showWarning } = useTimedWarning();
   const previewRef = useRef<CameraHandle>(null);
   // Two taps can arrive before the render that disables the button.
   const isCapturingRef = useRef(false);
@@ -31,7 +32,7 @@ export function usePhotoCapture(onPhotoTaken: (photoUri: string) => void): Photo
   }
 
   function handleError(): void {
-    if (previewRef.current) showSnackbar({ message: t("scan.captureFailed") });
+    if (previewRef.current) showWarning(t("scan.captureFailed"));
   }
 
   function capturePhoto(): void {
@@ -47,5 +48,5 @@ export function usePhotoCapture(onPhotoTaken: (photoUri: string) => void): Photo
       });
   }
 
-  return { previewRef, isCapturing, capturePhoto };
+  return { previewRef, isCapturing, captureWarning, capturePhoto };
 }

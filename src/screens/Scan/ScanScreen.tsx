@@ -17,7 +17,7 @@ export function ScanScreen({ navigation }: HomeTabProps<"Scan">): ReactElement {
   const { system } = useServices();
   const [mode, setMode] = useState<CameraMode>("barcode");
   const startLookup = useStartLookup((params) => navigation.navigate("Results", params));
-  const { handleCode, isUnreadable } = useBarcodeDetection((gtin) => {
+  const { handleCode, warning } = useBarcodeDetection((gtin) => {
     system.vibrate();
     startLookup({ kind: "barcode", query: gtin });
   });
@@ -30,7 +30,7 @@ export function ScanScreen({ navigation }: HomeTabProps<"Scan">): ReactElement {
         <Viewfinder
           mode={mode}
           leadingControl={<ModeSwitch selectedMode={mode} onChange={setMode} />}
-          warning={isUnreadable && mode === "barcode" ? t("scan.barcodeUnreadable") : undefined}
+          barcodeWarning={mode === "barcode" ? warning : undefined}
           onCodeScanned={handleCode}
           onPhotoTaken={(photoUri) => navigation.navigate("OcrReview", { photoUri })}
           onCameraError={onCameraError}

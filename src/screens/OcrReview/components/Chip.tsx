@@ -4,8 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Touchable } from "@/components/buttons/Touchable";
 import { Icon } from "@/components/media/Icon";
 import { Text } from "@/components/typography/Text";
-import { RADIUS, SPACING } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslator } from "@/hooks/useTranslator";
 
 interface ChipProps {
@@ -24,18 +25,46 @@ export function Chip({ ingredient, isSelected, onEdit, onRemove }: ChipProps): R
       <Touchable
         aria-label={t("scan.chips.edit", { ingredient })}
         onPress={onEdit}
-        style={styles.editButton}
+        style={styles.name}
       >
         <Text variant="label">{ingredient}</Text>
       </Touchable>
       <Touchable
         aria-label={t("scan.chips.remove", { ingredient })}
         onPress={onRemove}
-        style={styles.removeButton}
+        style={styles.action}
       >
         <Icon name="close" size={16} color={colors.muted} />
       </Touchable>
     </View>
+  );
+}
+
+interface RemovedChipProps {
+  ingredient: string;
+  onRestore: () => void;
+}
+
+/** As wide as the chip that it replaces, so that a double tap cannot remove the next chip too. */
+export function RemovedChip({ ingredient, onRestore }: RemovedChipProps): ReactElement {
+  const { t } = useTranslator();
+  const colors = useColors();
+  useAnnouncement(t("scan.chips.removed", { ingredient }));
+  return (
+    <Touchable
+      aria-label={t("scan.chips.restore", { ingredient })}
+      onPress={onRestore}
+      style={[styles.chip, styles.removedChip, { borderColor: colors.outline }]}
+    >
+      <View style={styles.name}>
+        <Text variant="label" color="muted" style={styles.removedName}>
+          {ingredient}
+        </Text>
+      </View>
+      <View style={styles.action}>
+        <Icon name="undo" size={18} color={colors.primary} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -56,13 +85,15 @@ export function AddChip({ onPress }: { onPress: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   chip: { flexDirection: "row", maxWidth: "100%", borderRadius: RADIUS.sheet, borderWidth: 1 },
-  editButton: {
+  name: {
     flexShrink: 1,
     justifyContent: "center",
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  removeButton: { alignItems: "center", justifyContent: "center" },
+  action: { width: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  removedChip: { borderStyle: "dashed" },
+  removedName: { textDecorationLine: "line-through" },
   addButton: {
     flexDirection: "row",
     alignItems: "center",

@@ -2,17 +2,15 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { TextButton } from "@/components/buttons/TextButton";
 import { WrapRow } from "@/components/layout/WrapRow";
 import { GroupTitle } from "@/components/typography/GroupTitle";
 import { Text } from "@/components/typography/Text";
 import { SPACING } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTranslator } from "@/hooks/useTranslator";
 import { addChip, removeChip, replaceChip, splitIngredients } from "@/matching/ingredientChips";
 import type { IngredientChip } from "@/matching/ingredientChips";
 
-import { AddChip, Chip } from "./Chip";
+import { AddChip, Chip, RemovedChip } from "./Chip";
 import { IngredientSheet } from "./IngredientSheet";
 
 interface ChipEditorProps {
@@ -22,6 +20,7 @@ interface ChipEditorProps {
 
 interface ChipRemoval {
   ingredient: string;
+  chipIndex: number;
   textBefore: string;
   textAfter: string;
 }
@@ -33,22 +32,38 @@ export function ChipEditor({ text, onChangeText }: ChipEditorProps): ReactElemen
   const [isAdding, setIsAdding] = useState(false);
   const [removal, setRemoval] = useState<ChipRemoval>();
   const chips = splitIngredients(text);
-  // Undo after a later edit would discard that edit.
-  const canUndo = removal?.textAfter === text;
-  const removalMessage = canUndo
-    ? t("scan.chips.removed", { ingredient: removal.ingredient })
-    : undefined;
-  useAnnouncement(removalMessage);
 
-  function handleRemove(chip: IngredientChip): void {
+  function handleRemove(chip: IngredientChip, chipIndex: number): void {
     const textAfter = removeChip(text, chip);
-    setRemoval({ ingredient: chip.text, textBefore: text, textAfter });
+    setRemoval({ ingredient: chip.text, chipIndex, textBefore: text, textAfter });
     onChangeText(textAfter);
+  }
+
+  const chipElements = chips.map((chip, index) => (
+    <Chip
+      key={index}
+      ingredient={chip.text}
+      isSelected={chip.start === editedChip?.start}
+      onEdit={() => setEditedChip(chip)}
+      onRemove={() => handleRemove(chip, index)}
+    />
+  ));
+  // Restoring after a later edit would discard that edit.
+  if (removal?.textAfter === text) {
+    chipElements.splice(
+      removal.chipIndex,
+      0,
+      <RemovedChip
+        key="removed"
+        ingredient={removal.ingredient}
+        onRestore={() => onChangeText(removal.textBefore)}
+      />,
+    );
   }
 
   return (
     <View style={styles.editor}>
-      <WrapRow style={styles.spacedRow}>
+      <WrapRow style={styles.header}>
         <GroupTitle>{t("scan.chips.count", { count: chips.length })}</GroupTitle>
         {chips.length > 0 && (
           <Text variant="caption" color="muted">
@@ -57,29 +72,9 @@ export function ChipEditor({ text, onChangeText }: ChipEditorProps): ReactElemen
         )}
       </WrapRow>
       <WrapRow>
-        {chips.map((chip, index) => (
-          <Chip
-            key={index}
-            ingredient={chip.text}
-            isSelected={chip.start === editedChip?.start}
-            onEdit={() => setEditedChip(chip)}
-            onRemove={() => handleRemove(chip)}
-          />
-        ))}
+        {chipElements}
         <AddChip onPress={() => setIsAdding(true)} />
       </WrapRow>
-      {canUndo && (
-        <WrapRow style={styles.spacedRow}>
-          <Text variant="label" color="muted">
-            {removalMessage}
-          </Text>
-          <TextButton
-            icon="undo"
-            label={t("scan.chips.undo")}
-            onPress={() => onChangeText(removal.textBefore)}
-          />
-        </WrapRow>
-      )}
       {editedChip && (
         <IngredientSheet
           title={t("scan.chips.editTitle")}
@@ -102,5 +97,5 @@ export function ChipEditor({ text, onChangeText }: ChipEditorProps): ReactElemen
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm },
-  spacedRow: { justifyContent: "space-between" },
+  header: { justifyContent: "space-between" },
 });

@@ -1,13 +1,12 @@
 import { useState } from "react";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/buttons/Button";
+import { FormButtons } from "@/components/forms/FormButtons";
 import { TextField } from "@/components/forms/TextField";
 import { Sheet } from "@/components/layout/Sheet";
 import { useTranslator } from "@/hooks/useTranslator";
 
-interface IngredientSheetProps {
-  title: string;
+interface IngredientFormProps {
   initialValue: string;
   onSave: (ingredient: string) => void;
   /** Called after saving too. */
@@ -16,39 +15,42 @@ interface IngredientSheetProps {
 
 export function IngredientSheet({
   title,
-  initialValue,
-  onSave,
-  onClose,
-}: IngredientSheetProps): ReactElement {
+  ...formProps
+}: IngredientFormProps & { title: string }): ReactElement {
+  return (
+    <Sheet isForm title={title} onClose={formProps.onClose}>
+      <IngredientForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function IngredientForm({ initialValue, onSave, onClose }: IngredientFormProps): ReactElement {
   const { t } = useTranslator();
   const [value, setValue] = useState(initialValue);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  // One character is a whole ingredient in Korean, as in 밀 (wheat).
-  const ingredient = value.trim();
+  // There is no minimum length: one character is a whole ingredient in Korean, as in 밀 (wheat).
+  const isBlank = value.trim() === "";
 
   function saveIngredient(): void {
     setIsSubmitted(true);
-    if (!ingredient) return;
-    onSave(ingredient);
+    if (isBlank) return;
+    onSave(value);
     onClose();
   }
 
   return (
-    <Sheet title={title} hasUnsavedInput={value !== initialValue} onClose={onClose}>
+    <>
       <TextField
         isInSheet
-        autoFocus
         label={t("scan.chips.fieldLabel")}
         placeholder={t("scan.chips.placeholder")}
-        returnKeyType="done"
-        submitBehavior="submit"
+        enterKeyHint="done"
         value={value}
-        error={isSubmitted && !ingredient ? t("scan.chips.emptyError") : undefined}
+        error={isSubmitted && isBlank ? t("scan.chips.emptyError") : undefined}
         onChangeText={setValue}
         onSubmitEditing={saveIngredient}
       />
-      <Button label={t("common.save")} onPress={saveIngredient} />
-      <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
-    </Sheet>
+      <FormButtons submitLabel={t("common.save")} onSubmit={saveIngredient} onCancel={onClose} />
+    </>
   );
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 
+import { useTimedWarning } from "@/components/camera/useTimedWarning";
+import { useTranslator } from "@/hooks/useTranslator";
 import { parseScannedCode } from "@/matching/barcodes";
 import type { ScannedCode } from "@/types/camera";
 
-const UNREADABLE_DURATION_MS = 4000;
-
 interface BarcodeDetection {
   handleCode: (code: ScannedCode) => void;
-  /** True from an invalid barcode until `UNREADABLE_DURATION_MS` after its last read. */
-  isUnreadable: boolean;
+  /** Set for a few seconds after an invalid barcode. */
+  warning: string | undefined;
 }
 
 /**
@@ -17,26 +17,20 @@ interface BarcodeDetection {
  * because a single frame can be misread as another valid code.
  */
 export function useBarcodeDetection(onBarcode: (gtin: string) => void): BarcodeDetection {
+  const { t } = useTranslator();
   const navigation = useNavigation();
   const previousReadRef = useRef<string>(undefined);
   const hasAcceptedRef = useRef(false);
-  const [invalidReadCount, setInvalidReadCount] = useState(0);
+  const { warning, showWarning } = useTimedWarning();
 
   useEffect(
     () =>
       navigation.addListener("focus", () => {
         previousReadRef.current = undefined;
         hasAcceptedRef.current = false;
-        setInvalidReadCount(0);
       }),
     [navigation],
   );
-
-  useEffect(() => {
-    if (invalidReadCount === 0) return;
-    const timer = setTimeout(() => setInvalidReadCount(0), UNREADABLE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [invalidReadCount]);
 
   function handleCode(code: ScannedCode): void {
     const result = parseScannedCode(code);
@@ -47,12 +41,12 @@ export function useBarcodeDetection(onBarcode: (gtin: string) => void): BarcodeD
     if (currentRead !== previousReadRef.current) {
       previousReadRef.current = currentRead;
     } else if (result.status === "invalid") {
-      setInvalidReadCount((count) => count + 1);
+      showWarning(t("scan.barcodeUnreadable"));
     } else {
       hasAcceptedRef.current = true;
       onBarcode(result.gtin);
     }
   }
 
-  return { handleCode, isUnreadable: invalidReadCount > 0 };
+  return { handleCode, warning };
 }
