@@ -11,7 +11,7 @@ export const devSettingsSchema = z.object({
   rawMaterial: sourceModeSchema,
   recall: sourceModeSchema,
   importBlock: sourceModeSchema,
-  camera: z.enum(["working", "mountError", "captureError"]),
+  camera: z.enum(["working", "mountError", "captureError", "misread"]),
   cameraPermission: z.enum(["undetermined", "granted", "denied"]),
   locationPermission: z.enum(["granted", "denied"]),
   textRecognition: z.enum(["text", "empty", "oversized", "error", "hang"]),

@@ -75,11 +75,11 @@ const styles = StyleSheet.create({
     backgroundColor: SCENE_COLORS.pack,
     overflow: "hidden",
   },
-  barcodeSide: { width: "60%", height: 132 },
+  barcodeSide: { width: "64%", height: 124 },
   labelSide: { width: "78%" },
   header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   barcode: { flex: 1, gap: 2, paddingBottom: SPACING.xs },
   bars: { flex: 1 },
   text: { flexShrink: 1, color: BRAND_COLORS.ink },
-  labelText: { marginBottom: SPACING.md, overflow: "hidden" },
+  labelText: { marginBottom: SPACING.md, fontSize: 10, lineHeight: 14, overflow: "hidden" },
 });

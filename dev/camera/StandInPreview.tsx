@@ -7,6 +7,7 @@ import { ListGroup } from "@/components/layout/ListGroup";
 import { ListRow } from "@/components/layout/ListRow";
 import { Sheet } from "@/components/layout/Sheet";
 import { BRAND_COLORS } from "@/constants/theme";
+import { ColorSchemeProvider } from "@/contexts/ColorSchemeContext";
 import type { CameraPreviewProps, ScannedCode } from "@/types/camera";
 
 import { SAMPLE_PRODUCTS } from "../sources/sampleProducts";
@@ -17,10 +18,13 @@ import { SamplePack } from "./SamplePack";
 
 interface StandInPreviewProps extends Pick<CameraPreviewProps, "isTorchOn" | "onCodeScanned"> {
   scene: CameraScene;
+  /** Gives every read a wrong check digit. */
+  isMisreading: boolean;
 }
 
 export function StandInPreview({
   scene,
+  isMisreading,
   isTorchOn,
   onCodeScanned,
 }: StandInPreviewProps): ReactElement {
@@ -33,7 +37,7 @@ export function StandInPreview({
   );
 
   function scanPack(): void {
-    const { barcode } = product;
+    const barcode = isMisreading ? corruptCheckDigit(product.barcode) : product.barcode;
     const code: ScannedCode = { type: barcode.length === 12 ? "upc_a" : "ean13", data: barcode };
     // The app accepts a code after two equal reads.
     scene.codeReads.emit(code);
@@ -65,33 +69,40 @@ export function StandInPreview({
         />
       </View>
       {isPickerOpen && (
-        <Sheet
-          title="Sample packs"
-          description="Choose the fictional pack that the stand-in camera points at."
-          onClose={() => setIsPickerOpen(false)}
-        >
-          <ListGroup>
-            {SAMPLE_PRODUCTS.map((sample) => (
-              <ListRow
-                key={sample.id}
-                title={sample.name}
-                subtitle={sample.description}
-                onPress={() => selectProduct(sample)}
-              />
-            ))}
-          </ListGroup>
-        </Sheet>
+        // The camera surface is always dark, but a sheet follows the phone's scheme.
+        <ColorSchemeProvider>
+          <Sheet
+            title="Sample packs"
+            description="Choose the fictional pack that the stand-in camera points at."
+            onClose={() => setIsPickerOpen(false)}
+          >
+            <ListGroup>
+              {SAMPLE_PRODUCTS.map((sample) => (
+                <ListRow
+                  key={sample.id}
+                  title={sample.name}
+                  subtitle={sample.description}
+                  onPress={() => selectProduct(sample)}
+                />
+              ))}
+            </ListGroup>
+          </Sheet>
+        </ColorSchemeProvider>
       )}
     </View>
   );
+}
+
+function corruptCheckDigit(barcode: string): string {
+  return barcode.slice(0, -1) + (barcode.endsWith("0") ? "1" : "0");
 }
 
 const styles = StyleSheet.create({
   // The part of the preview that the app's controls leave free.
   frameArea: {
     ...StyleSheet.absoluteFill,
-    top: 68,
-    bottom: 144,
+    top: 76,
+    bottom: 152,
     minHeight: 88,
     alignItems: "center",
     justifyContent: "center",

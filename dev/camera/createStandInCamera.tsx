@@ -29,7 +29,14 @@ export function createStandInCamera(
     useEffect(() => {
       if (settings.camera === "mountError") onError();
     }, [onError, settings.camera]);
-    return <StandInPreview scene={scene} isTorchOn={isTorchOn} onCodeScanned={onCodeScanned} />;
+    return (
+      <StandInPreview
+        scene={scene}
+        isMisreading={settings.camera === "misread"}
+        isTorchOn={isTorchOn}
+        onCodeScanned={onCodeScanned}
+      />
+    );
   }
 
   return { getPermission, requestPermission, Preview };
