@@ -4,12 +4,12 @@ import { hasHangul } from "@/utils/hasHangul";
 
 import { findPresetId, getCustomNames } from "./customTerms";
 import { countLanguages } from "./language";
-import { findStatements } from "./statements/findStatements";
+import { findAllergenStatements } from "./statements/findAllergenStatements";
 import { getLabel, getMarkers } from "./statements/parseLabel";
 import type { Label } from "./statements/parseLabel";
 import { isPrecededBy } from "./text/context";
-import { containsSpan } from "./text/spans";
-import type { Span } from "./text/spans";
+
+export { hasIngredientList } from "./ingredientList";
 
 /** Other languages share words with English, such as glucose and paprika. */
 const ENGLISH_WORD_WEIGHT = 0.5;
@@ -17,8 +17,6 @@ const ENGLISH_WORD_WEIGHT = 0.5;
 const CONCLUSIVE_WORD_COUNT = 10;
 const MAX_UNKNOWN_WORDS_PER_KNOWN_WORD = 2;
 
-const LATIN_WORDS = /[a-z]+/g;
-const STATEMENT_WORD = /^(?:s|and|or|ingredients?|products?|derivatives?)$/;
 const LETTER = /[a-z가-힣]/;
 const LATIN_NAME = /^[^가-힣]*[a-z][^가-힣]*$/;
 /** A bracket that is attached to an ingredient: "lecithin (contains soy)". */
@@ -65,23 +63,10 @@ export function findUncheckedCustomTerms(
 function hasDeclaration(label: Label): boolean {
   return (
     getMarkers(label, "declarationWithoutNames").length > 0 ||
-    findStatements(label).some(
+    findAllergenStatements(label).some(
       (statement) =>
         statement.kind === "declaration" &&
-        isMostlyNames(label, statement) &&
         !isPrecededBy(INGREDIENT_BRACKET, label.folded, statement.start),
     )
   );
-}
-
-/** "Contains" can also head an ingredient list: "Contains oats, honey, salt". */
-function isMostlyNames(label: Label, statement: Span): boolean {
-  const markers = label.markers.filter((marker) => containsSpan(statement, marker));
-  const words = label.folded.slice(statement.start, statement.end).matchAll(LATIN_WORDS);
-  const otherWords = Array.from(words).filter(({ 0: word, index }) => {
-    const start = statement.start + index;
-    const isMarked = markers.some((marker) => marker.start <= start && start < marker.end);
-    return !isMarked && !STATEMENT_WORD.test(word);
-  });
-  return otherWords.length < markers.filter(({ kind }) => kind === "allergenName").length;
 }

@@ -1,8 +1,8 @@
 import { findFreeFromClaims } from "./statements/findFreeFromClaims";
 import { findStatements } from "./statements/findStatements";
 import type { Statement } from "./statements/findStatements";
-import { getMarkers, isHeading } from "./statements/parseLabel";
-import type { Label, MarkerKind } from "./statements/parseLabel";
+import { getMarkers, getSectionKind, isHeading } from "./statements/parseLabel";
+import type { Label } from "./statements/parseLabel";
 import { isLineWrap } from "./text/boundaries";
 import { containsSpan, mergeSpans } from "./text/spans";
 import type { Span } from "./text/spans";
@@ -61,14 +61,10 @@ function getStatementDelimiter(folded: string, { kind, start, end }: Statement):
 
 /** Drops the nutrition table, the address and so on, if the ingredient section is identifiable. */
 function dropOtherSections(label: Label, spans: Span[], statements: Statement[]): Span[] {
-  const headings = label.markers.filter(isHeading);
-  const getSection = (span: Span): MarkerKind | undefined =>
-    headings.findLast(({ end }) => end <= span.start)?.kind;
-
-  if (!spans.some((span) => getSection(span) === "ingredientHeading")) return spans;
+  if (!spans.some((span) => getSectionKind(label, span) === "ingredientHeading")) return spans;
   return spans.filter(
     (span) =>
-      getSection(span) !== "otherHeading" ||
+      getSectionKind(label, span) !== "otherHeading" ||
       statements.some((statement) => containsSpan(statement, span)),
   );
 }

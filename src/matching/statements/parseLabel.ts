@@ -64,6 +64,11 @@ export function isHeading({ kind }: Marker): boolean {
   return kind === "ingredientHeading" || kind === "otherHeading";
 }
 
+/** Returns the kind of the last heading before `span`. */
+export function getSectionKind(label: Label, span: Span): MarkerKind | undefined {
+  return label.markers.findLast((marker) => isHeading(marker) && marker.end <= span.start)?.kind;
+}
+
 /** Tells a marker from the same letters in "milk ingredients", "호두 함유량" and "프리미엄". */
 function isInPosition(folded: string, marker: Marker): boolean {
   const { kind, start, end } = marker;

@@ -49,7 +49,12 @@ export function isInSpaceSeparatedList(folded: string, index: number): boolean {
 
 /** Commas inside brackets and numbers do not count. */
 export function hasListComma(text: string): boolean {
-  return LIST_COMMA.test(text.replace(CLOSED_BRACKETS, " "));
+  return LIST_COMMA.test(removeBrackets(text));
+}
+
+/** Replaces each innermost round bracket, with its content, by a space. */
+export function removeBrackets(text: string): string {
+  return text.replace(CLOSED_BRACKETS, " ");
 }
 
 /** Returns the line that holds `index`. A line break belongs to the line that it ends. */

@@ -12,6 +12,11 @@ export function overlapsSpan(first: Span, second: Span): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
+/** Returns the common part of two spans that overlap. */
+export function intersectSpans(first: Span, second: Span): Span {
+  return { start: Math.max(first.start, second.start), end: Math.min(first.end, second.end) };
+}
+
 /** Returns `spans` in text order, without those that lie inside a longer one. */
 export function dropNestedSpans<Item extends Span>(spans: readonly Item[]): Item[] {
   const sorted = [...spans].sort((a, b) => a.start - b.start || b.end - a.end);
