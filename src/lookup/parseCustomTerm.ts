@@ -1,11 +1,9 @@
-import { isBlankTerm } from "@/matching/allergenTerms";
+import { splitNames } from "@/matching/customTerms";
 import { normalizeText } from "@/matching/normalizeText";
 import type { CustomTerm } from "@/types/allergens";
 
 const MAX_LABEL_LENGTH = 40;
 const MAX_SYNONYM_TEXT_LENGTH = 500;
-/** A match never spans one of these characters, so a name that held one could not be found. */
-const NAME_SEPARATOR_PATTERN = /[,;/、·\n()[\]{}]/;
 
 export type CustomTermError =
   "blankLabel" | "longLabel" | "severalLabels" | "duplicateLabel" | "longSynonyms";
@@ -27,10 +25,4 @@ export function parseCustomTerm(
   if (otherTerms.some((term) => normalizeText(term.label) === normalizeText(label)))
     return { error: "duplicateLabel" };
   return { term: { label, synonyms: splitNames(synonymText) } };
-}
-
-function splitNames(text: string): string[] {
-  // NFKC turns the Korean middle dot into a vowel, so it is replaced first.
-  const names = text.replaceAll("ㆍ", ",").normalize("NFKC").split(NAME_SEPARATOR_PATTERN);
-  return [...new Set(names.map((name) => name.trim()).filter((name) => !isBlankTerm(name)))];
 }

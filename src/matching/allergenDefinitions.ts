@@ -8,16 +8,21 @@ import type { LocalizedText } from "@/types/common";
 
 import type { TermList } from "./terms/termIndex";
 
-export interface AllergenDefinition {
-  label: LocalizedText;
+export interface AllergenWords {
   /** What an allergen statement or a user calls the allergen itself. */
   names: readonly string[];
+  /** What only a user calls it. On a label these are ingredients: 밀가루. */
+  aliases?: readonly string[];
   /** Words for the allergen and for what is always made from it. */
   direct: TermList;
   /** Words for what is usually made from it, and for groups that include it. */
   probable?: TermList;
-  /** The IDs of presets whose words count for this one too. */
+  /** The IDs of allergens whose words count for this one too. */
   includes?: readonly string[];
+}
+
+export interface AllergenDefinition extends AllergenWords {
+  label: LocalizedText;
 }
 
 /** The groups, and the presets in each, are in the order of the allergen profile screen. */

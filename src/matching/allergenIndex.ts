@@ -3,10 +3,11 @@ import type { AllergenProfile, CustomTerm, PresetAllergenId } from "@/types/alle
 import type { TermMatch } from "@/types/matching";
 
 import { ALLERGEN_DEFINITIONS } from "./allergenDefinitions";
-import { createCustomTermList, findPresetId, getCustomNames } from "./customTerms";
+import { createCustomTermList, getAllergenIds, getCustomNames } from "./customTerms";
+import { expandAllergenId, findAllergenIds, getAllergenWords, isPresetId } from "./knownAllergens";
 import { memoizeByInstance, memoizeOnce } from "./memoize";
 import { createTermIndex } from "./terms/termIndex";
-import type { TermIndex } from "./terms/termIndex";
+import type { TermGroup, TermIndex } from "./terms/termIndex";
 
 /** What a matched word stands for. */
 export interface AllergenTerm {
@@ -26,15 +27,7 @@ interface ProfileIndex {
 }
 
 export function createPresetIndex(): TermIndex<AllergenTerm> {
-  return createTermIndex<AllergenTerm>(
-    PRESET_ALLERGEN_IDS.flatMap((allergenId) => {
-      const { direct, probable = {} } = ALLERGEN_DEFINITIONS[allergenId];
-      return [
-        { value: { allergenId, isProbable: false }, list: direct },
-        { value: { allergenId, isProbable: true }, list: probable },
-      ];
-    }),
-  );
+  return createTermIndex(PRESET_ALLERGEN_IDS.flatMap(createTermGroups));
 }
 
 /** All profiles share this index, so a changed profile rebuilds only its custom terms. */
@@ -44,7 +37,7 @@ export const getProfileIndex = memoizeByInstance((profile: AllergenProfile): Pro
   const cards = [...new Set(profile.presetIds)].map(createPresetCard);
   for (const term of profile.customTerms) {
     const customCard = createCustomCard(term);
-    const presetId = findPresetId(term.label);
+    const presetId = findSolePresetId(term.label);
     const presetCard = cards.find(({ sourceRef }) => sourceRef === presetId);
     if (presetCard) presetCard.allergenIds.push(...customCard.allergenIds);
     else cards.push(customCard);
@@ -54,22 +47,37 @@ export const getProfileIndex = memoizeByInstance((profile: AllergenProfile): Pro
     value: { allergenId: term.id, isProbable: false },
     list: createCustomTermList(term),
   }));
-  return { cards, customIndex: createTermIndex(customGroups) };
+  const allergenIds = new Set(profile.customTerms.flatMap(getAllergenIds));
+  const knownGroups = [...allergenIds].filter((id) => !isPresetId(id)).flatMap(createTermGroups);
+  return { cards, customIndex: createTermIndex([...customGroups, ...knownGroups]) };
 });
 
-function createPresetCard(id: PresetAllergenId): AllergenCard {
-  return { sourceRef: id, title: ALLERGEN_DEFINITIONS[id].label, allergenIds: expandPresetId(id) };
+function createTermGroups(allergenId: string): TermGroup<AllergenTerm>[] {
+  const { direct, probable = {} } = getAllergenWords(allergenId);
+  return [
+    { value: { allergenId, isProbable: false }, list: direct },
+    { value: { allergenId, isProbable: true }, list: probable },
+  ];
 }
 
-function createCustomCard(term: CustomTerm): AllergenCard {
-  const presetIds = getCustomNames(term).flatMap((name) => findPresetId(name) ?? []);
+function createPresetCard(id: PresetAllergenId): AllergenCard {
   return {
-    sourceRef: term.id,
-    title: { en: term.label, ko: term.label },
-    allergenIds: [term.id, ...presetIds.flatMap(expandPresetId)],
+    sourceRef: id,
+    title: ALLERGEN_DEFINITIONS[id].label,
+    allergenIds: expandAllergenId(id),
   };
 }
 
-function expandPresetId(id: PresetAllergenId): string[] {
-  return [id, ...(ALLERGEN_DEFINITIONS[id].includes ?? [])];
+function createCustomCard(term: CustomTerm): AllergenCard {
+  return {
+    sourceRef: term.id,
+    title: { en: term.label, ko: term.label },
+    allergenIds: [term.id, ...getAllergenIds(term)],
+  };
+}
+
+/** Returns no preset for "milk and peanut", whose peanut must not appear on the Milk card. */
+function findSolePresetId(label: string): PresetAllergenId | undefined {
+  const names = getCustomNames({ label, synonyms: [] });
+  return names.length === 1 ? names.flatMap(findAllergenIds).find(isPresetId) : undefined;
 }

@@ -1,7 +1,7 @@
 import { PRESET_ALLERGEN_IDS } from "@/types/allergens";
 
 import { ALLERGEN_DEFINITIONS } from "./allergenDefinitions";
-import { PRESET_ALLERGENS, getSuggestedSynonyms, isBlankTerm } from "./allergenTerms";
+import { PRESET_ALLERGENS, getSuggestedSynonyms } from "./allergenTerms";
 import { matchAllergens } from "./matchAllergens";
 
 it("lists each of the 22 presets once", () => {
@@ -36,15 +36,5 @@ describe("getSuggestedSynonyms", () => {
 
   it("suggests nothing for another food", () => {
     expect(getSuggestedSynonyms("kiwi")).toEqual([]);
-  });
-});
-
-describe("isBlankTerm", () => {
-  it.each(["", " \n\u3000", "\u200b", "-", ", ()"])("is true for %j", (text) => {
-    expect(isBlankTerm(text)).toBe(true);
-  });
-
-  it.each([".*", "깨", "E120"])("is false for %j", (text) => {
-    expect(isBlankTerm(text)).toBe(false);
   });
 });

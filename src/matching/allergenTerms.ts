@@ -3,7 +3,7 @@ import type { PresetAllergenId } from "@/types/allergens";
 import type { LocalizedText } from "@/types/common";
 
 import { ALLERGEN_DEFINITIONS, ALLERGEN_GROUPS } from "./allergenDefinitions";
-import { findSuggestion, splitNames } from "./customTerms";
+import { findAllergenIds } from "./knownAllergens";
 import { toSearchKey } from "./text/searchText";
 
 export type AllergenGroup = keyof typeof ALLERGEN_GROUPS;
@@ -16,7 +16,7 @@ export interface PresetAllergen {
 
 export interface SuggestedTerm {
   label: LocalizedText;
-  /** Names in both languages, including both labels. */
+  /** The names that the form prefills. Matching does not depend on them. */
   synonyms: string[];
 }
 
@@ -27,16 +27,15 @@ export const PRESET_ALLERGENS: readonly PresetAllergen[] = GROUPS.flatMap((group
   return ids.map((id) => ({ id, label: ALLERGEN_DEFINITIONS[id].label, group }));
 });
 
-/** The allergens that are proposed for Korea's labelling list. */
+/** Common allergens that Korea's labelling list lacks. */
 export const SUGGESTED_TERMS: readonly SuggestedTerm[] = suggestions;
 
 /** Returns the other names of the suggested term that `label` names in either language. */
 export function getSuggestedSynonyms(label: string): string[] {
-  const synonyms = findSuggestion(label)?.synonyms ?? [];
+  const allergenIds = findAllergenIds(label);
+  const suggestion = SUGGESTED_TERMS.find(({ label: { en, ko } }) =>
+    [en, ko].flatMap(findAllergenIds).some((id) => allergenIds.includes(id)),
+  );
+  const synonyms = suggestion?.synonyms ?? [];
   return synonyms.filter((synonym) => toSearchKey(synonym) !== toSearchKey(label));
-}
-
-/** True when `text` holds only whitespace, hyphens and list punctuation. */
-export function isBlankTerm(text: string): boolean {
-  return splitNames(text).length === 0;
 }

@@ -61,16 +61,19 @@ describe("hasAllergenStatement", () => {
 
 describe("findUncheckedCustomTerms", () => {
   it.each([
-    ["kiwi", "설탕, 비타민C, DHA"],
-    ["키위", "sugar, salt"],
+    ["mango", "설탕, 비타민C, DHA"],
+    ["망고", "sugar, salt"],
+    ["mango 알레르기", "설탕, 소금"],
   ])("returns %j for the label %j", (label, text) => {
     const terms = [{ id: "custom", label, synonyms: [] }];
     expect(findUncheckedCustomTerms(terms, text)).toEqual(terms);
   });
 
   it.each([
-    ["kiwi", ["키위"]],
+    ["mango", ["망고"]],
     ["peanut", []],
+    ["kiwi", []],
+    ["tree nut allergy", []],
   ])("counts %j with the synonyms %j as checked on a Korean label", (label, synonyms) => {
     expect(findUncheckedCustomTerms([{ id: "custom", label, synonyms }], "설탕")).toEqual([]);
   });

@@ -2,7 +2,8 @@ import type { CustomTerm } from "@/types/allergens";
 import type { MatchText } from "@/types/matching";
 import { hasHangul } from "@/utils/hasHangul";
 
-import { findPresetId, getCustomNames } from "./customTerms";
+import { getCustomNames } from "./customTerms";
+import { isKnownAllergen } from "./knownAllergens";
 import { countLanguages } from "./language";
 import { findAllergenStatements } from "./statements/findAllergenStatements";
 import { getLabel, getMarkers } from "./statements/parseLabel";
@@ -54,9 +55,9 @@ export function findUncheckedCustomTerms(
   const isInLabelScript = (name: string): boolean =>
     korean >= english ? hasHangul(name) : LATIN_NAME.test(name);
 
-  // A name of a preset brings the preset's words in both languages.
+  // A name of a known allergen brings its words in both languages.
   return customTerms.filter(
-    (term) => !getCustomNames(term).some((name) => isInLabelScript(name) || findPresetId(name)),
+    (term) => !getCustomNames(term).some((name) => isInLabelScript(name) || isKnownAllergen(name)),
   );
 }
 

@@ -1,72 +1,62 @@
-import suggestions from "@/data/allergens/suggestions.json";
-import { PRESET_ALLERGEN_IDS } from "@/types/allergens";
-import type { CustomTerm, PresetAllergenId } from "@/types/allergens";
+import type { CustomTerm } from "@/types/allergens";
 
-import { ALLERGEN_DEFINITIONS } from "./allergenDefinitions";
-import { memoizeOnce } from "./memoize";
+import {
+  expandAllergenId,
+  findAllergenIds,
+  getAllergenWords,
+  isKnownAllergen,
+} from "./knownAllergens";
 import type { TermList } from "./terms/termIndex";
+import { getNumberVariants } from "./text/numberVariants";
 import { toSearchKey } from "./text/searchText";
 
-const NAME_SEPARATORS = /[,;/·()[\]{}]/;
+type TermNames = Pick<CustomTerm, "label" | "synonyms">;
 
-/** Each rule rewrites an English ending to the other grammatical number. */
-const NUMBER_RULES: readonly [ending: RegExp, replacement: string][] = [
-  [/([a-z]{2}[^aeiou])y$/, "$1ies"],
-  [/([a-z]{3})ies$/, "$1y"],
-  [/([a-z]{2}(?:o|ch|sh))es$/, "$1"],
-  [/([a-z]{2}[^su])s$/, "$1"],
-];
+/** U+119E is the NFKC form of the separator ㆍ. */
+const NAME_SEPARATORS = /[,、،;/·•∙⋅‧・\u119e\n()[\]{}]/;
+/** What a user types around the food's name: "peanut allergy", "땅콩 알레르기". */
+const CONDITION_WORDS =
+  /\b(?:allerg(?:y|ies|ic|ens?)|intoleran(?:ce|t)|sensitiv(?:e|ity))(?: to)?\b|^no |[ -]free$|알레르기|알러지|알레르겐|불내증|과민증/gi;
+const CONJUNCTION = / (?:and|or|&|\+|및) /i;
 
-const getPresetIdsByName = memoizeOnce(
-  () =>
-    new Map(
-      PRESET_ALLERGEN_IDS.flatMap((id) =>
-        ALLERGEN_DEFINITIONS[id].names.map((name) => [toSearchKey(name), id] as const),
-      ),
-    ),
-);
-
-/** Returns the search keys in `text`. No match spans punctuation, so "키위(kiwi)" is two names. */
+/** Returns the distinct names in `text`. No match spans punctuation, so "키위(kiwi)" is two names. */
 export function splitNames(text: string): string[] {
-  return toSearchKey(text)
-    .split(NAME_SEPARATORS)
-    .filter((name) => name !== "");
+  const names = text.normalize("NFKC").split(NAME_SEPARATORS);
+  return [...new Set(names.map((name) => name.trim()).filter((name) => toSearchKey(name) !== ""))];
 }
 
-export function getCustomNames({ label, synonyms }: CustomTerm): string[] {
-  return [label, ...synonyms].flatMap(splitNames);
+/** Returns the name of each food in the label and the synonyms. */
+export function getCustomNames({ label, synonyms }: TermNames): string[] {
+  return [label, ...synonyms]
+    .flatMap(splitNames)
+    .map((name) => name.replace(CONDITION_WORDS, "").trim() || name)
+    .flatMap((name) => name.split(CONJUNCTION))
+    .flatMap(splitKnownAllergens);
 }
 
-export function createCustomTermList(term: CustomTerm): TermList {
-  // The preset's own list finds a preset's name, with its exclusions: 밀, but not 메밀.
-  const names = getCustomNames(term).filter((name) => !findPresetId(name));
-  return {
-    terms: names,
-    // A derived form matches as a whole word, so that "peas" finds "pea" but not "peanut".
-    words: names.flatMap(getNumberVariants),
-    exclusions: findSuggestion(term.label)?.exclusions.filter((word) => !names.includes(word)),
-  };
+/** Returns the known allergens that `term` names, with their members. */
+export function getAllergenIds(term: TermNames): string[] {
+  return [...new Set(getCustomNames(term).flatMap(findAllergenIds).flatMap(expandAllergenId))];
 }
 
-/** Returns the preset that `name` names: "peanuts", "우유". A derivative such as whey names none. */
-export function findPresetId(name: string): PresetAllergenId | undefined {
-  const ids = getSpellings(name).map((spelling) => getPresetIdsByName().get(spelling));
-  return ids.find((id) => id !== undefined);
-}
-
-export function findSuggestion(label: string): (typeof suggestions)[number] | undefined {
-  const spellings = getSpellings(label);
-  return suggestions.find(({ names }) =>
-    names.some((name) => spellings.includes(toSearchKey(name))),
+/** Returns the names of `term` that must be searched as literal text. */
+export function createCustomTermList(term: TermNames): TermList {
+  // An allergen's own list finds its words, with its exclusions: 밀, but not 메밀.
+  const listedKeys = new Set(getAllergenIds(term).flatMap(getDirectWords).map(toSearchKey));
+  const names = getCustomNames(term).filter(
+    (name) => !isKnownAllergen(name) && !listedKeys.has(toSearchKey(name)),
   );
+  // A derived form matches as a whole word, so that "peas" finds "pea" but not "peanut".
+  return { terms: names, words: names.flatMap(getNumberVariants) };
 }
 
-function getSpellings(name: string): string[] {
-  const key = toSearchKey(name);
-  return [key, ...getNumberVariants(key)];
+/** Splits "우유 땅콩", but not "passion fruit". */
+function splitKnownAllergens(name: string): string[] {
+  const words = name.split(/\s+/);
+  return !isKnownAllergen(name) && words.every(isKnownAllergen) ? words : [name];
 }
 
-function getNumberVariants(key: string): string[] {
-  const rules = NUMBER_RULES.filter(([ending]) => ending.test(key));
-  return rules.map(([ending, replacement]) => key.replace(ending, replacement));
+function getDirectWords(allergenId: string): string[] {
+  const { terms = [], prefixes = [], words = [] } = getAllergenWords(allergenId).direct;
+  return [...terms, ...prefixes, ...words];
 }
