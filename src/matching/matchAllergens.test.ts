@@ -174,7 +174,10 @@ describe("free-from claims", () => {
     "Contains no sugar, wheat, milk, egg or preservatives.",
     "Free from: milk, egg, soy",
     "Gluten, dairy and soy free.",
+    "Do not freeze. Peanut-free.",
+    "Peanut-free and does not contain milk.",
     "땅콩 무첨가",
+    "땅콩이 들어 있지 않습니다 직사광선이 닿지 않는 곳에 보관",
     "우유, 계란을 넣지 않았어요",
   ])("finds nothing in %j", (text) => {
     expect(getIds(text)).toEqual([]);
@@ -198,12 +201,24 @@ describe("free-from claims", () => {
     expect(getIds(text)).toEqual(["milk"]);
   });
 
-  it.each(["Not peanut-free", "99% peanut free", "땅콩 무첨가 제품이 아닙니다"])(
-    "does not take %j for a claim",
-    (text) => {
-      expect(getIds(text)).toEqual(["peanut"]);
-    },
-  );
+  it.each([
+    "Not peanut-free",
+    "99% peanut free",
+    "땅콩 무첨가 제품이 아닙니다",
+    "We are unable to guarantee that this product is peanut free.",
+    "New recipe: no longer peanut-free.",
+    "No guarantee this product is free from peanuts.",
+    "We cannot guarantee that this product, or any other, is peanut free.",
+    "We cannot guarantee that any of the products made in our small family bakery\nare completely free from peanuts.",
+    "We cannot say that Acme Inc. products are peanut free.",
+    "Peanut-free status cannot be guaranteed.",
+    "Made without peanuts, but on a shared line.",
+    "땅콩이 들어 있지 않다고 보장할 수 없습니다.",
+    "땅콩이 없는 시설에서 제조되지 않았습니다.",
+    "땅콩을 넣지 않았지만 섞일 수 있습니다.",
+  ])("does not take %j for a claim", (text) => {
+    expect(getIds(text)).toEqual(["peanut"]);
+  });
 });
 
 describe("text kinds", () => {

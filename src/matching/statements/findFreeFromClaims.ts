@@ -1,6 +1,7 @@
 import { isFollowedBy, isPrecededBy } from "../text/context";
 import { mergeSpans } from "../text/spans";
 import type { Span } from "../text/spans";
+import { isDeniedClaim } from "./isDeniedClaim";
 import { includePlural, readListAfter, readListBefore } from "./nameLists";
 import type { ListSyntax } from "./nameLists";
 import { getMarkers } from "./parseLabel";
@@ -33,10 +34,8 @@ const SENTENCE_START =
 const SENTENCE_END = /^ *(?:$|[\n.!])/;
 /** "Lactose-free from milk" holds no "free from". */
 const HYPHENATED_WORD = /[a-z]-$/;
-/** "Not peanut-free", "cannot be guaranteed nut free", "97% caffeine free". */
-const QUALIFIER = /(?:not|n't|never|almost|virtually)\b[^.,;!]*$|(?:^|[^\d.])\d\d(?:\.\d+)?% ?$/;
-/** "땅콩 무첨가 제품이 아닙니다". */
-const KOREAN_DENIAL = /^[가-힣 ]{0,8}아[니님닙닌]/;
+/** "97% caffeine free". */
+const PARTIAL_PERCENTAGE = /(?:^|[^\d.])\d\d(?:\.\d+)?% ?$/;
 
 /**
  * Returns each free-from claim with its marker. A claim can name the allergens and common
@@ -49,15 +48,15 @@ export function findFreeFromClaims(label: Label, terms: readonly Span[]): Span[]
 
   const candidates = [...getMarkers(label, "allergenName", "claimItem"), ...terms];
   const names = mergeSpans(candidates.map((name) => includePlural(folded, name)));
-  return markers.flatMap((marker) => {
+  const claims = markers.flatMap((marker) => {
     const isOpener = marker.kind === "negation" || marker.kind === "freeFromOpener";
     const claimedNames = (isOpener ? readClaimAfter : readClaimBefore)(folded, marker, names);
     const start = Math.min(marker.start, ...claimedNames.map((name) => name.start));
     const end = Math.max(marker.end, ...claimedNames.map((name) => name.end));
-    const isQualified =
-      isPrecededBy(QUALIFIER, folded, start) || isFollowedBy(KOREAN_DENIAL, folded, end);
-    return claimedNames.length === 0 || isQualified ? [] : [{ start, end }];
+    const isPartial = isPrecededBy(PARTIAL_PERCENTAGE, folded, start);
+    return claimedNames.length === 0 || isPartial ? [] : [{ start, end }];
   });
+  return claims.filter((claim) => !isDeniedClaim(folded, claim, claims));
 }
 
 function readClaimAfter(folded: string, opener: Marker, names: Span[]): Span[] {
