@@ -38,8 +38,12 @@ describe("hasAllergenStatement", () => {
     ["ingredients", "밀가루, 설탕\n밀, 우유 함유"],
     ["ingredients", "flour, sugar. Contains wheat and almond ingredients."],
     ["ingredients", "쌀, 소금. 알레르기 유발물질: 없음"],
+    ["ingredients", "밀가루, 설탕\n(밀, 우유 함유)"],
+    ["ingredients", "소스(간장(국산), 설탕\n밀, 대두 함유"],
     ["allergens", "대두"],
     ["allergens", "없음"],
+    ["allergens", "해당사항 없음"],
+    ["allergens", "우유, 대두. 이 제품은 메밀을 사용한 제품과 같은 제조시설에서 제조"],
   ])("is true for the %s text %j", (kind, text) => {
     expect(hasAllergenStatement([{ id: "label", kind, text }])).toBe(true);
   });
@@ -51,6 +55,15 @@ describe("hasAllergenStatement", () => {
     ["ingredients", "sugar, lecithin (contains soy)"],
     ["ingredients", "Contains oats, honey, salt"],
     ["ingredients", "rice. May contain peanuts."],
+    ["ingredients", "복합조미식품(덱스트린,\n대두 함유)"],
+    ["ingredients", "복합조미식품(덱스트린 2.5%, 대두 함유)"],
+    ["ingredients", "복합조미식품(덱스트린, 간장(국산), 대두 함유)"],
+    ["ingredients", "복합조미식품\n(대두 함유), 소금"],
+    ["ingredients", "복합조미식품(덱스트린,\n대두 함유"],
+    ["allergens", "페닐알라닌 함유"],
+    ["allergens", "이 제품은 메밀을 사용한 제품과 같은 제조시설에서 제조"],
+    ["allergens", "별도표기"],
+    ["allergens", "제품 참조"],
     ["allergens", " "],
     ["allergens", "알수없음"],
     ["recallReason", "우유 함유"],

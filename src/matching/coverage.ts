@@ -5,10 +5,13 @@ import { hasHangul } from "@/utils/hasHangul";
 import { getCustomNames } from "./customTerms";
 import { isKnownAllergen } from "./knownAllergens";
 import { countLanguages } from "./language";
+import { isNone } from "./placeholders";
 import { findAllergenStatements } from "./statements/findAllergenStatements";
 import { getLabel, getMarkers } from "./statements/parseLabel";
 import type { Label } from "./statements/parseLabel";
-import { isPrecededBy } from "./text/context";
+import { findBracketSpans } from "./text/brackets";
+import { isFollowedBy, isPrecededBy } from "./text/context";
+import { overlapsSpan } from "./text/spans";
 
 export { hasIngredientList } from "./ingredientList";
 
@@ -18,10 +21,10 @@ const ENGLISH_WORD_WEIGHT = 0.5;
 const CONCLUSIVE_WORD_COUNT = 10;
 const MAX_UNKNOWN_WORDS_PER_KNOWN_WORD = 2;
 
-const LETTER = /[a-z가-힣]/;
 const LATIN_NAME = /^[^가-힣]*[a-z][^가-힣]*$/;
-/** A bracket that is attached to an ingredient: "lecithin (contains soy)". */
-const INGREDIENT_BRACKET = /[a-z가-힣%] ?[([{][^()[\]{}\n.]*$/;
+/** A bracket belongs to an ingredient when it follows one on its line, or the list continues. */
+const BEFORE_INGREDIENT_BRACKET = /[a-z가-힣\d%)\]}] *$/;
+const AFTER_INGREDIENT_BRACKET = /^[)\]}]\s*,/;
 
 /** True when `text` is mostly Korean or English. Latin script alone is no evidence of English. */
 export function isLanguageSupported(text: string): boolean {
@@ -34,14 +37,14 @@ export function isLanguageSupported(text: string): boolean {
 
 /**
  * True when `texts` hold the maker's declaration for the whole product. A shared-facility sentence
- * on a label is not one: it says nothing about the ingredients.
+ * is not one: it says nothing about the ingredients.
  */
 export function hasAllergenStatement(texts: readonly MatchText[]): boolean {
   return texts.some((text) => {
     if (text.kind === "recallReason") return false;
     const label = getLabel(text);
-    if (text.kind !== "allergens") return hasDeclaration(label);
-    return LETTER.test(label.key) && getMarkers(label, "unknownValue").length === 0;
+    if (hasDeclaration(label)) return true;
+    return text.kind === "allergens" && (isNone(text.text) || hasNameOutsidePrecautions(label));
   });
 }
 
@@ -66,8 +69,25 @@ function hasDeclaration(label: Label): boolean {
     getMarkers(label, "declarationWithoutNames").length > 0 ||
     findAllergenStatements(label).some(
       (statement) =>
-        statement.kind === "declaration" &&
-        !isPrecededBy(INGREDIENT_BRACKET, label.folded, statement.start),
+        statement.kind === "declaration" && !isInIngredientBracket(label.folded, statement.start),
     )
+  );
+}
+
+function isInIngredientBracket(folded: string, index: number): boolean {
+  return findBracketSpans(folded)
+    .filter(({ start, end }) => start < index && index < end)
+    .some(
+      ({ start, end }) =>
+        isPrecededBy(BEFORE_INGREDIENT_BRACKET, folded, start) ||
+        isFollowedBy(AFTER_INGREDIENT_BRACKET, folded, end),
+    );
+}
+
+/** A source's allergen field needs no 함유: its names are the declaration. */
+function hasNameOutsidePrecautions(label: Label): boolean {
+  const precautions = findAllergenStatements(label).filter(({ kind }) => kind === "precaution");
+  return getMarkers(label, "allergenName").some(
+    (name) => !precautions.some((precaution) => overlapsSpan(precaution, name)),
   );
 }

@@ -6,7 +6,7 @@ import { ALLERGEN_DEFINITIONS } from "./allergenDefinitions";
 import { findIngredientSpans } from "./findIngredientSpans";
 import { countLanguages } from "./language";
 import { memoizeOnce } from "./memoize";
-import { isNone, isPlaceholder } from "./placeholders";
+import { isIngredientPlaceholder } from "./placeholders";
 import { findAllergenStatements } from "./statements/findAllergenStatements";
 import { getLabel, getMarkers, getSectionKind } from "./statements/parseLabel";
 import type { Label, MarkerKind } from "./statements/parseLabel";
@@ -98,7 +98,7 @@ function findItems(label: Label): Span[] {
   return findIngredientSpans(label).filter((item) => {
     const itemText = label.folded.slice(item.start, item.end);
     const isInStatement = statements.some((statement) => containsSpan(statement, item));
-    return !isInStatement && !isPlaceholder(itemText) && !isNone(itemText);
+    return !isInStatement && !isIngredientPlaceholder(itemText);
   });
 }
 

@@ -1,22 +1,21 @@
 import { z } from "zod";
 
+import { isIngredientPlaceholder, isUnknownValue } from "@/matching/placeholders";
 import { calendarDateSchema } from "@/types/common";
 
-// 없음 ("none") is not a placeholder: in an allergen field it is a statement.
-const PLACEHOLDER_PATTERN = /^([-_.\s]*|데이터\s*없음|알\s*수\s*없음)$/;
-const NO_INGREDIENTS_PATTERN = /^(해당\s*(사항)?\s*)?없음$/;
+const BLANK_PATTERN = /^[-_.\s]*$/;
 const REPORT_NUMBER_PATTERN = /[1-9]\d{7}/;
 const DATE_PREFIX_PATTERN = /^(\d{4})-?(\d{2})-?(\d{2})/;
 
 /** Returns the trimmed text, or undefined for a blank or a provider's placeholder. */
 export function cleanText(value: string | number | null | undefined): string | undefined {
   const text = String(value ?? "").trim();
-  return PLACEHOLDER_PATTERN.test(text) ? undefined : text;
+  return BLANK_PATTERN.test(text) || isUnknownValue(text) ? undefined : text;
 }
 
 /** Returns "" for a missing ingredient list, so that a placeholder never counts as checked. */
 export function cleanIngredientText(text: string | undefined): string {
-  return text === undefined || NO_INGREDIENTS_PATTERN.test(text) ? "" : text;
+  return text === undefined || isIngredientPlaceholder(text) ? "" : text;
 }
 
 export const optionalTextField = z.union([z.string(), z.number()]).nullish().transform(cleanText);

@@ -9,11 +9,26 @@ describe("HACCP row", () => {
     expect(parseRow({ allergy }).allergenText).toBeUndefined();
   });
 
+  it("keeps a text that holds more than a placeholder", () => {
+    expect(parseRow({ rawmtrl: "땅콩(원산지 별도표기)" }).rawIngredients).toBe(
+      "땅콩(원산지 별도표기)",
+    );
+  });
+
   it("keeps 없음 as an allergen statement", () => {
     expect(parseRow({ allergy: "없음" }).allergenText).toBe("없음");
   });
 
-  it.each(["알수없음", "없음", "해당사항 없음", "_"])("has no ingredients for %p", (rawmtrl) => {
+  it.each([
+    "알수없음",
+    "없음",
+    "해당사항 없음",
+    "_",
+    "정보없음",
+    "미확인",
+    "별도표기",
+    "제품 뒷면 참조",
+  ])("has no ingredients for %p", (rawmtrl) => {
     expect(parseRow({ rawmtrl }).rawIngredients).toBe("");
   });
 

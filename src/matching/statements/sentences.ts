@@ -1,9 +1,8 @@
+import { findBrackets } from "../text/brackets";
 import type { Span } from "../text/spans";
 
 /** OCR drops full stops, so a blank line and a Korean verb ending also end a sentence or clause. */
 const SENTENCE_END = /\.(?!\d)|[!?;。※]|\n *\n|니\s*다|세\s*요|[으이하]며|지만|만든/;
-const BRACKETS = /[()[\]{}]/g;
-const OPENING_BRACKETS = "([{";
 
 export function hasSentenceEnd(folded: string, { start, end }: Span): boolean {
   return SENTENCE_END.test(folded.slice(start, end));
@@ -22,13 +21,4 @@ export function findSentenceEnd(folded: string, { start, end }: Span): number {
 export function hasBalancedBrackets(folded: string, { start, end }: Span): boolean {
   const depths = findBrackets(folded.slice(start, end)).map(({ depth }) => depth);
   return depths.every((depth) => depth >= 0) && (depths.at(-1) ?? 0) === 0;
-}
-
-/** Returns each bracket of `text` with the nesting depth after it. */
-function findBrackets(text: string): { index: number; depth: number }[] {
-  let depth = 0;
-  return Array.from(text.matchAll(BRACKETS), ({ 0: bracket, index }) => {
-    depth += OPENING_BRACKETS.includes(bracket) ? 1 : -1;
-    return { index, depth };
-  });
 }
