@@ -44,6 +44,9 @@ it.each([
   "고소한 통밀 크랙커",
   "들녘식품고소한통밀크랙커",
   "크래커 들녘",
+  "고소한 통밀 크래커 오리지널",
+  "바다마트 고소한 통밀 크래커",
+  "통밀 크래커 200그램",
 ])("matches the typed name %j", (productName) => {
   expect(getBases({ productName })).toEqual(["nameOnly"]);
 });
@@ -51,13 +54,45 @@ it.each([
 it.each([
   {},
   { barcode: "08800000000022" },
-  { productName: "고소한 통밀 크래커", manufacturer: "바다제과" },
+  { productName: "통밀 크래커", manufacturer: "바다제과" },
+  { productName: "고소한 통밀 크래커", manufacturer: "바다제과", barcode: "08800000000022" },
+  { productName: "고소한 통밀 크래커", manufacturer: "바다제과", reportNo: "20200000000002" },
   { productName: "들녘식품" },
   { productName: "치즈 크래커" },
   { productName: "밀" },
   { productName: "()" },
 ])("does not match %j", (query) => {
   expect(getBases(query)).toEqual([]);
+});
+
+it("matches an equal name from another maker by name only", () => {
+  expect(getBases({ productName: "고소한 통밀 크래커", manufacturer: "바다제과" })).toEqual([
+    "nameOnly",
+  ]);
+});
+
+it("does not rule out a notice that has no barcode or report number", () => {
+  const notice = { ...NOTICE, barcodes: [], reportNo: undefined };
+  const query = {
+    productName: "고소한 통밀 크래커",
+    manufacturer: "바다제과",
+    barcode: "08800000000022",
+    reportNo: "20200000000002",
+  };
+  expect(matchRecalls([notice], [query])).toMatchObject([{ matchBasis: "nameOnly" }]);
+});
+
+it("finds a three-letter notice name at the start of a typed word", () => {
+  expect(
+    matchRecalls([{ ...NOTICE, productName: "콩가루" }], [{ productName: "볶은 콩가루" }]),
+  ).toHaveLength(1);
+});
+
+it.each([
+  ["콩가루", "땅콩가루"],
+  ["캡슐", "비타민 캡슐"],
+])("does not find the short notice name %j in %j", (noticeName, productName) => {
+  expect(matchRecalls([{ ...NOTICE, productName: noticeName }], [{ productName }])).toEqual([]);
 });
 
 it("reports a notice once, with the strongest basis of any query", () => {

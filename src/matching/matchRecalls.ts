@@ -25,6 +25,10 @@ const BASES_STRONGEST_FIRST: readonly Basis[] = [
 
 /** A single character occurs in too many names to count as part of one. */
 const MIN_PART_LENGTH = 2;
+/** A shorter notice name, such as 율무 or 캡슐, is a word in the names of unrelated products. */
+const MIN_DISTINCTIVE_LENGTH = 3;
+/** A shorter notice name occurs inside other words, as 콩가루 does in 땅콩가루. */
+const MIN_SUBSTRING_LENGTH = 4;
 
 const getNoticeKeys = memoizeByInstance((entries: readonly RecallEntry[]): NoticeKey[] =>
   entries.flatMap((notice) => {
@@ -64,11 +68,15 @@ function matchQuery(entries: readonly RecallEntry[], query: RecallQuery): Recall
   }
   if (productName) {
     const manufacturer = toNameKey(query.manufacturer ?? "");
-    const basis = manufacturer ? "nameAndManufacturer" : "nameOnly";
-    const keys = manufacturer
-      ? filterByProduct(getNoticeKeys(entries), productName, manufacturer)
-      : filterByTypedName(getNoticeKeys(entries), productName);
-    matches.push(...keys.map(({ notice }) => createMatch(notice, basis, productName)));
+    const keys = getNoticeKeys(entries);
+    const productKeys = manufacturer ? filterByProduct(keys, productName, manufacturer) : [];
+    const nameKeys = manufacturer
+      ? filterByEqualName(keys, productName).filter(({ notice }) => !isRuledOut(notice, query))
+      : filterByTypedName(keys, productName);
+    matches.push(
+      ...productKeys.map(({ notice }) => createMatch(notice, "nameAndManufacturer", productName)),
+      ...nameKeys.map(({ notice }) => createMatch(notice, "nameOnly", productName)),
+    );
   }
   return matches;
 }
@@ -91,11 +99,28 @@ function filterByProduct(
   });
 }
 
+/** A notice can name the importer or the seller where a product record names the maker. */
+function filterByEqualName(keys: NoticeKey[], productName: string): NoticeKey[] {
+  const names = getProductKeys(productName).filter((name) => name.length >= MIN_DISTINCTIVE_LENGTH);
+  return keys.filter((key) => names.includes(key.name));
+}
+
+/** True when both have a barcode, or both a report number, and they differ. */
+function isRuledOut(notice: RecallEntry, { barcode, reportNo }: RecallQuery): boolean {
+  if (barcode && notice.barcodes.length > 0 && !notice.barcodes.includes(barcode)) return true;
+  return reportNo !== undefined && notice.reportNo !== undefined && notice.reportNo !== reportNo;
+}
+
 function filterByTypedName(keys: NoticeKey[], typedName: string): NoticeKey[] {
   const words = getNameWords(typedName);
   const byName = getProductKeys(typedName).flatMap((name) => {
     const matchesName = createNameTest(name);
-    return keys.filter((key) => matchesName(key) || matchesWithoutManufacturer(key, name));
+    return keys.filter(
+      (key) =>
+        matchesName(key) ||
+        matchesWithoutManufacturer(key, name) ||
+        containsNoticeName(name, words, key),
+    );
   });
   return [...byName, ...keys.filter((key) => containsWords(key, words))];
 }
@@ -109,6 +134,13 @@ function matchesWithoutManufacturer(key: NoticeKey, name: string): boolean {
   if (!name.includes(key.manufacturer)) return false;
   const matchesName = createNameTest(name.replace(key.manufacturer, ""));
   return matchesName(key);
+}
+
+/** Finds a notice's name beside a brand or a flavour: "노브랜드 두부과자". */
+function containsNoticeName(typedKey: string, typedWords: string[], { name }: NoticeKey): boolean {
+  if (name.length < MIN_DISTINCTIVE_LENGTH || !typedKey.includes(name)) return false;
+  if (name.length >= MIN_SUBSTRING_LENGTH) return true;
+  return typedWords.some((_, index) => typedWords.slice(index).join("").startsWith(name));
 }
 
 /** Finds words in another order, and a product's name beside a part of its maker's. */

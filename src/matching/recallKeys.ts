@@ -8,7 +8,7 @@ const KOREAN_LEGAL_FORMS =
 const ENGLISH_LEGAL_FORMS = /\b(?:co|corp|corporation|company|inc|ltd|limited|llc|gmbh)\b/g;
 const FACTORY_SUFFIX = /제?\d+공장/g;
 const PACK_SIZES =
-  /\d+(?:[.,]\d+)? ?(?:[mk]?g|m?l|oz|lb|cc|개입|캡슐|[개입봉팩포정매])(?: ?[x×*] ?\d+ ?(?:개입|ea|[개입봉팩포])?)?(?![a-z가-힣])/g;
+  /\d+(?:[.,]\d+)? ?(?:[mk]?g|m?l|oz|lb|cc|(?:킬로|밀리)?(?:그램|리터)|개입|캡슐|[개입봉팩포정매])(?: ?[x×*] ?\d+ ?(?:개입|ea|[개입봉팩포])?)?(?![a-z가-힣])/g;
 const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]/g;
 const WORDS = /[\p{L}\p{N}]+/gu;
 
