@@ -58,6 +58,16 @@ it.each([
   expect(matchEntry(entry, text)).toEqual([]);
 });
 
+it.each([
+  ["육종용", "Cistanche tubulosa"],
+  ["지모", "Anemarrhena"],
+  ["에키네시아속", "에키나시아"],
+  ["카스카로사이드", "Rhamnus purshiana bark"],
+  ["로바스타틴", "Monacolin K"],
+])("finds %s by the printed name %j", (koreanName, text) => {
+  expect(matchEntry({ koreanName }, text)).toHaveLength(1);
+});
+
 it("reports only the longer of two nested names", () => {
   const entries = [{ koreanName: "실데나필" }, { koreanName: "호모실데나필" }];
   const texts = [{ id: "label", kind: "ingredients", text: "호모실데나필" }];
