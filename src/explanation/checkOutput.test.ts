@@ -47,6 +47,7 @@ it.each([
   ["malformed", { recall: "A notice lists this barcode because the" }],
   ["wrongLanguage", { recall: KOREAN_PARAGRAPHS.recall }],
   ["missingAllergen", { allergy: "Buckwheat (메밀) appears in the ingredients." }],
+  ["unexpectedAllergen", { allergy: `${PARAGRAPHS.allergy} The label is silent on peanuts.` }],
   ["verdict", { recall: "Other lots are safe." }],
 ])("reports %s for %j", (violation, patch) => {
   const output = JSON.stringify({ ...PARAGRAPHS, ...patch });
@@ -56,4 +57,28 @@ it.each([
 
 it("rejects English output for the Korean UI", () => {
   expect(checkOutput(JSON.stringify(PARAGRAPHS), FACTS, "ko").violation).toBe("wrongLanguage");
+});
+
+it.each(["땅콩은 빠져 있어요.", "게도 적혀 있어요."])(
+  "rejects the other allergen in %j",
+  (text) => {
+    const output = JSON.stringify({ ...KOREAN_PARAGRAPHS, recall: text });
+
+    expect(checkOutput(output, FACTS, "ko").violation).toBe("unexpectedAllergen");
+  },
+);
+
+it("accepts an allergen that the facts name in the other language", () => {
+  const output = JSON.stringify({
+    ...PARAGRAPHS,
+    recall: "A notice lists these buckwheat noodles.",
+  });
+
+  expect(checkOutput(output, FACTS, "en").isValid).toBe(true);
+});
+
+it("does not take the bound noun 게 for crab", () => {
+  const output = JSON.stringify({ ...KOREAN_PARAGRAPHS, recall: "이물이 나온 게 회수 사유예요." });
+
+  expect(checkOutput(output, FACTS, "ko").isValid).toBe(true);
 });

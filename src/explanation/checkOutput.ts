@@ -1,4 +1,5 @@
 import { normalizeText } from "@/matching/normalizeText";
+import { findMentionedPresetIds, findNamedPresetIds } from "@/matching/presetMentions";
 import type { Language } from "@/types/common";
 import { paragraphsSchema } from "@/types/explanation";
 import type { Paragraphs } from "@/types/explanation";
@@ -17,6 +18,7 @@ type Violation =
   | "missingCategory"
   | "unexpectedCategory"
   | "missingAllergen"
+  | "unexpectedAllergen"
   | "wrongLanguage";
 
 export type OutputCheck =
@@ -68,7 +70,13 @@ function findViolation(
   if (category === "allergy" && !facts.every((allergen) => isNamed(allergen, paragraph))) {
     return "missingAllergen";
   }
-  return undefined;
+  return hasUnexpectedAllergen(paragraph, facts) ? "unexpectedAllergen" : undefined;
+}
+
+/** The model knows nothing about an allergen outside `facts`, so any sentence on one is invented. */
+function hasUnexpectedAllergen(paragraph: string, facts: readonly SignalFacts[]): boolean {
+  const expectedIds = getQuotableTexts(facts).flatMap(findMentionedPresetIds);
+  return findNamedPresetIds(paragraph).some((id) => !expectedIds.includes(id));
 }
 
 /** Names and recall reasons keep their source's language, so they do not count. */

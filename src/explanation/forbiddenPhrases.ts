@@ -21,6 +21,9 @@ const VERDICTS: PhrasePatterns = {
     /\b(is|are|it's|be|seems?|looks?) (not |\w+ly )?(fine|ok|okay|good|bad|alright|all right|all clear|clean)\b/,
     /\b(good|bad|better|best|great|decent|poor|excellent) (choice|option|product|snack|quality|for)\b/,
     /\b(fine|ok|okay|fit|unfit|suitable|acceptable) (to (eat|drink|consume|buy|give)|for (human )?consumption)/,
+    /\b(only|just|merely) (in )?(an? )?(traces?|(very )?(tiny|small|little|minor)\b)|\b(negligible|insignificant|trivial)\b/,
+    /\bunlikely to\b|(\bnot|n't|\bhardly|\brarely) (\w+ ){0,2}(matters?|bothers?|reacts?)\b/,
+    /\b(handle|digest|cope)s? (\w+ ){0,2}(well|fine|easily)\b|\b(most|many) (\w+ )?(children|kids|babies|people|adults)\b/,
     /[✅✔✓❌👍👎⚠🚫]/u,
   ],
   ko: [
@@ -31,6 +34,7 @@ const VERDICTS: PhrasePatterns = {
     /괜찮|걱정|염려(하지|마|없|안)|(문제|이상)[가는은이도]?(전혀)?(없|되지않)/,
     /[고저]위험|위험성?이있는|우려(할(수준|필요|정도)|[가는]?없|하지)|무방|마음놓|부담없|치명|신경쓰지/,
     /(영향|해가|지장|부작용|반응)[이은을]?(거의|전혀)?(없|주지않|미치지않|일으키지않|나타나지않)/,
+    /[미소]량(이라|이어서|이므로|이니|일뿐|뿐|만|에불과)|미미[하한해합]|상관없|무시해도|대부분의?(아이|어린이|사람)|잘(먹|소화|견)/,
     /(좋은|나쁜|훌륭한|우수한|불량)(제품|식품|선택|간식)|(으로|기에?)[는도]?좋[아습]|믿고|믿을(수|만)/,
   ],
 };
@@ -89,6 +93,9 @@ const ABSENCE_CLAIMS: PhrasePatterns = {
     /(\bnot|n't) (been )?(contain|found|present|recalled|banned|blocked)\b|\b(contains|(it|product) has) no\b(?! \S+ date| label)/,
     /\bthere (is|are) no (\w+ ){1,3}in (it|this|the (product|ingredients))\b/,
     /(\bnot|n't) (be )?(affected|(apply to|affect|cover) (your|this))\b|\bunaffected\b/,
+    /\b(absent|absence)\b|(\bnot|n't) (been )?(match(ed)?|detected)\b/,
+    // "Not listed on the label" is allowed: it restates a notice about an undeclared allergen.
+    /(\bnot|n't|\bnever) (listed|mentioned|named|included|appear) (in|among) (the|its) ingredient/,
     /\bfree (of|from)\b|\b[a-z]+-free\b|\bthe only (allergen|match|signal)\b/,
   ],
   ko: [
@@ -96,6 +103,7 @@ const ABSENCE_CLAIMS: PhrasePatterns = {
     /(성분|물질|원료|기록|공고|이력|신호|항목|특이사항|알레르기|알레르겐)[은는이가도]?(전혀)?없/,
     // The lookbehind allows "the amount is unknown" and "the label lacks a date".
     /(?<!수|정보|자료|표시|기한)[은는](전혀)?없/,
+    /원재료[가-힣]{0,12}(적혀있|나와있|나오|보이)지않/,
     /이제품[은에]는?해당(되|하)지않/,
     /(회수|차단)대상[이은]아[니닙닌]/,
   ],
