@@ -43,7 +43,7 @@
         field-sizing: content;
       }
       /* react-native-web's Switch has a thin track, and ignores `thumbColor` while it is on. */
-      div:has(> [role="switch"]) {
+      div:has(> input[role="switch"]) {
         width: 48px !important;
         height: 28px !important;
         > :nth-child(1) {
