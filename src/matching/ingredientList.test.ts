@@ -18,6 +18,10 @@ const LISTS = {
     "Peanuts. May contain tree nuts.",
     "Contains oats, honey, salt",
   ],
+  "rare ingredients beside a statement": [
+    "ashwagandha, rhodiola. Contains: soy",
+    "정제수, 아스파탐(페닐알라닌 함유)",
+  ],
   "a list in another language": ["花生、白砂糖、食用盐", `${KOREAN_PANEL}\nмука, сахар`],
   "a supplement panel": [
     "Supplement Facts\nServing Size 1 Tablet\nMelatonin 5 mg",

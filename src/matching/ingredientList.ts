@@ -30,11 +30,9 @@ interface Passage {
 
 const MIN_FOOD_COUNT = 2;
 /** A recipe names a few foods. More are a list that OCR joined to the next sentence. */
-const MIN_FOOD_COUNT_IN_PROSE = 5;
+const CONCLUSIVE_FOOD_COUNT = 5;
 
-const OTHER_CONTENT_MARKERS: MarkerKind[] = [
-  "ingredientHeading",
-  "otherHeading",
+const STATEMENT_MARKERS: MarkerKind[] = [
   "subject",
   "declarationOpener",
   "declarationCloser",
@@ -58,7 +56,7 @@ const CONTACT_DETAILS =
 /** An exclamation, a Korean verb ending or an object particle. */
 const PROSE_SYNTAX = /!|니다|[세어아해예에]요|시오|[가-힣][을를](?![가-힣])/;
 /** A list can be one item: "Peanuts", "국산 원유 100%". */
-const SOLE_ITEM = /^[a-z]+$|^[가-힣]{1,3}$|(?:100|9\d(?:\.\d+)?) ?%$/;
+const SOLE_ITEM = /^[a-z]+$|^[가-힣]{1,3}$|(?:100|9\d(?:\.\d+)?) ?%$|^[가-힣]+ ?100 ?%/;
 
 const getWordIndex = memoizeOnce(() => {
   const { staples, produce, animal } = vocabulary.commonEnglish;
@@ -87,8 +85,10 @@ export function hasIngredientList(text: MatchText): boolean {
 
   // No word list holds every ingredient, so known foods are required only beside other content.
   const words = findTerms(getWordIndex(), label);
-  if (!hasOtherContent(label, words)) return true;
-  return readPassages(label, items, words).some(
+  const needsKnownFoods = hasOtherContent(label, words);
+  if (!needsKnownFoods && getMarkers(label, ...STATEMENT_MARKERS).length === 0) return true;
+  const isFoodItem = (item: Span): boolean => !needsKnownFoods || isFood(label.folded, item, words);
+  return readPassages(label, items, words, isFoodItem).some(
     (passage) => isFoodList(passage) || isSoleIngredient(label, passage),
   );
 }
@@ -105,13 +105,18 @@ function findItems(label: Label): Span[] {
 function hasOtherContent(label: Label, words: Word[]): boolean {
   const patterns = [SUPPLEMENT_PANEL, NUTRIENT_AMOUNT, PACK_SIZE, CONTACT_DETAILS, PROSE_SYNTAX];
   return (
-    getMarkers(label, ...OTHER_CONTENT_MARKERS).length > 0 ||
+    getMarkers(label, "ingredientHeading", "otherHeading").length > 0 ||
     words.some(({ value }) => value !== "ingredient") ||
     patterns.some((pattern) => pattern.test(label.folded))
   );
 }
 
-function readPassages(label: Label, items: Span[], words: Word[]): Passage[] {
+function readPassages(
+  label: Label,
+  items: Span[],
+  words: Word[],
+  isFoodItem: (item: Span) => boolean,
+): Passage[] {
   return Array.from(label.folded.matchAll(PASSAGES), ({ 0: text, index }) => {
     const span = { start: index, end: index + text.length };
     return {
@@ -120,7 +125,7 @@ function readPassages(label: Label, items: Span[], words: Word[]): Passage[] {
       foodItems: items
         .filter((item) => overlapsSpan(item, span))
         .map((item) => intersectSpans(item, span))
-        .filter((item) => isFood(label.folded, item, words) && !isStatedName(label, item, span)),
+        .filter((item) => isFoodItem(item) && !isStatedName(label, item, span)),
     };
   });
 }
@@ -142,8 +147,8 @@ function isStatedName(label: Label, item: Span, passage: Span): boolean {
 }
 
 function isFoodList({ text, isProse, foodItems }: Passage): boolean {
-  const minCount = isProse ? MIN_FOOD_COUNT_IN_PROSE : MIN_FOOD_COUNT;
-  return hasListComma(text) && foodItems.length >= minCount;
+  if (foodItems.length >= CONCLUSIVE_FOOD_COUNT) return true;
+  return !isProse && hasListComma(text) && foodItems.length >= MIN_FOOD_COUNT;
 }
 
 /** Beside a pack size or under another heading, one food is the product's name. */
