@@ -138,6 +138,17 @@ describe("a failing source", () => {
   });
 });
 
+it("retries a list that answered from its cache once the phone is online", async () => {
+  const app = await renderApp();
+  await app.updateDevSettings({ network: "offline" });
+  await submitName("고춧가루");
+  await app.updateDevSettings({ network: "wifi" });
+
+  await pressButton("Retry: MFDS recall and sales-suspension notices");
+
+  expect(getRegion(RECALL).queryByText(/Cached list from/)).toBeNull();
+});
+
 describe("the product picker", () => {
   it("checks the ingredients of the product that the user picks", async () => {
     await renderApp({ profile: { presetIds: ["walnut"] } });

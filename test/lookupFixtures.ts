@@ -18,6 +18,7 @@ export function buildProduct(overrides = {}) {
     id: "1",
     sourceId: "productInfo",
     name: "현미 과자",
+    barcode: GTIN,
     rawIngredients: "현미, 소금",
     allergenText: "없음",
     fetchedAt: TIMESTAMP,

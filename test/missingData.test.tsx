@@ -15,7 +15,7 @@ const RECALL = "Recall/Sales suspension";
 const MILK_PROFILE = { presetIds: ["milk"] };
 
 async function addName(name) {
-  await pressButton("Add the name");
+  await pressButton(/^Add the (Korean )?name/);
   fireEvent.changeText(screen.getByLabelText("Name or barcode number"), name);
   await pressButton("Look up");
 }
@@ -93,6 +93,38 @@ describe("completing a lookup", () => {
     await addName("고춧가루");
 
     expect(getRegion(RECALL).getAllByText(/Matched by name only/)).toHaveLength(4);
+  });
+
+  it("offers the products with a name that is added to an unknown barcode", async () => {
+    await renderApp({ profile: { presetIds: ["buckwheat"] } });
+    await submitName(BARCODES.unknownImport);
+    await addName("들녘 메밀국수");
+
+    await pressButton(/^들녘 메밀국수/);
+
+    expect(screen.getByRole("button", { name: "Allergy: Buckwheat" })).toBeOnTheScreen();
+  });
+
+  it("searches the product sources for a Korean name that is added to an English one", async () => {
+    await renderApp({ profile: { presetIds: ["buckwheat"] } });
+    await submitName("Soba");
+
+    await addName("들녘 메밀국수");
+
+    expect(screen.getByRole("button", { name: "Allergy: Buckwheat" })).toBeOnTheScreen();
+  });
+
+  it("keeps a typed name after one press of Android's back button, and closes after two", async () => {
+    const app = await renderApp();
+    await submitName(BARCODES.unknownImport);
+    await pressButton("Add the name");
+    fireEvent.changeText(screen.getByLabelText("Name or barcode number"), "메밀");
+
+    await app.pressHardwareBack();
+    expect(screen.getByDisplayValue("메밀")).toBeOnTheScreen();
+
+    await app.pressHardwareBack();
+    expect(screen.getByRole("button", { name: "Add the name" })).toBeOnTheScreen();
   });
 
   it("looks up a barcode that is added in place of a name", async () => {

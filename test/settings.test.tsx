@@ -10,7 +10,7 @@ import {
   submitName,
 } from "./userActions";
 
-const KIWI_PROFILE = { customTerms: [{ id: "kiwi", label: "Kiwi", synonyms: [] }] };
+const MANGO_PROFILE = { customTerms: [{ id: "mango", label: "Mango", synonyms: [] }] };
 
 async function openSetting(name) {
   await pressButton("Settings");
@@ -66,6 +66,17 @@ describe("the allergen profile", () => {
     expect(screen.getByText(/^Also: .*참기름/)).toBeOnTheScreen();
   });
 
+  it("replaces edited names when another suggestion is chosen", async () => {
+    await renderApp();
+    await openSetting(/^Allergen profile/);
+    await pressButton("Add a term");
+    fireEvent.changeText(screen.getByLabelText("Other names (optional)"), "참깨");
+
+    fireEvent.press(screen.getByRole("radio", { name: "Almond" }));
+
+    expect(screen.getByLabelText("Other names (optional)")).toHaveDisplayValue(/아몬드/);
+  });
+
   it("refuses a blank term", async () => {
     await renderApp();
     await openSetting(/^Allergen profile/);
@@ -76,38 +87,38 @@ describe("the allergen profile", () => {
   });
 
   it("reports a custom term with no Korean name as not checked on a Korean label", async () => {
-    await renderApp({ profile: KIWI_PROFILE });
+    await renderApp({ profile: MANGO_PROFILE });
 
-    await submitIngredients("설탕, 키위농축액. 우유 함유");
+    await submitIngredients("설탕, 망고농축액. 우유 함유");
 
     expect(
-      getRegion("Allergy").getByText(/no name in the label’s language: Kiwi/),
+      getRegion("Allergy").getByText(/no name in the label’s language: Mango/),
     ).toBeOnTheScreen();
   });
 
   it("matches a custom term by a name that the user adds", async () => {
-    await renderApp({ profile: KIWI_PROFILE });
-    await submitIngredients("설탕, 키위농축액. 우유 함유");
+    await renderApp({ profile: MANGO_PROFILE });
+    await submitIngredients("설탕, 망고농축액. 우유 함유");
     await pressButton("Add other names");
-    await pressButton("Kiwi");
+    await pressButton("Mango");
 
-    fireEvent.changeText(screen.getByLabelText("Other names (optional)"), "키위");
+    fireEvent.changeText(screen.getByLabelText("Other names (optional)"), "망고");
     await pressButton("Save");
     await pressButton("Back");
 
-    expect(screen.getByRole("button", { name: "Allergy: Kiwi" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Allergy: Mango" })).toBeOnTheScreen();
   });
 
   it("restores a deleted term on Undo", async () => {
-    await renderApp({ profile: KIWI_PROFILE });
+    await renderApp({ profile: MANGO_PROFILE });
     await openSetting(/^Allergen profile/);
-    await pressButton("Kiwi");
+    await pressButton("Mango");
     await pressButton("Delete");
-    expect(screen.queryByRole("button", { name: "Kiwi" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Mango" })).toBeNull();
 
     await pressButton("Undo");
 
-    expect(screen.getByRole("button", { name: "Kiwi" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Mango" })).toBeOnTheScreen();
   });
 });
 
@@ -136,7 +147,7 @@ describe("Delete all local data", () => {
   }
 
   it("leaves no key, even after a running source settles", async () => {
-    const app = await renderApp({ devSettings: { productInfo: "hang" }, profile: KIWI_PROFILE });
+    const app = await renderApp({ devSettings: { productInfo: "hang" }, profile: MANGO_PROFILE });
     await submitName(BARCODES.recalledBar);
     await pressButton("Back");
 
@@ -147,7 +158,7 @@ describe("Delete all local data", () => {
   });
 
   it("returns to the disclaimer, and then to an empty profile", async () => {
-    await renderApp({ profile: KIWI_PROFILE });
+    await renderApp({ profile: MANGO_PROFILE });
 
     await deleteAllData();
     await pressButton("I understand");

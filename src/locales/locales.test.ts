@@ -7,12 +7,15 @@ function flattenMessages(node, path = "") {
   return Object.entries(node).flatMap(([key, child]) => flattenMessages(child, `${path}.${key}`));
 }
 
-// Korean has one plural form, so it has no `_one` keys.
+// Korean has one plural form, which stands for English's `_other`.
 function getPlaceholdersByKey(locale) {
   return Object.fromEntries(
     flattenMessages(locale)
       .filter(([key]) => !key.endsWith("_one"))
-      .map(([key, message]) => [key, (message.match(/{{.+?}}/g) ?? []).sort()]),
+      .map(([key, message]) => [
+        key.replace(/_other$/, ""),
+        (message.match(/{{.+?}}/g) ?? []).sort(),
+      ]),
   );
 }
 
@@ -29,6 +32,11 @@ it.each([
 
 it("has the same keys and placeholders in both languages", () => {
   expect(getPlaceholdersByKey(ko)).toEqual(getPlaceholdersByKey(en));
+});
+
+// Hermes has no Intl.PluralRules, so i18next would look for a `_one` key in Korean too.
+it("has no plural suffix in Korean", () => {
+  expect(flattenMessages(ko).filter(([key]) => /_(one|other)$/.test(key))).toEqual([]);
 });
 
 it("leaves template syntax in an interpolated value as text", () => {

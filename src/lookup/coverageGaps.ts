@@ -1,17 +1,18 @@
 import {
   findUncheckedCustomTerms,
   hasAllergenStatement,
+  hasIngredientList,
   isLanguageSupported,
 } from "@/matching/coverage";
 import type { AllergenProfile } from "@/types/allergens";
 import type { Lookup } from "@/types/lookup";
 import type { CoverageGap } from "@/types/sections";
+import { hasHangul } from "@/utils/hasHangul";
 
-import { filterIngredientTexts } from "./labelTexts";
+import { filterIngredientTexts, isUserText } from "./labelTexts";
 import type { LabelText } from "./labelTexts";
 import { getTypedNames } from "./matchLists";
 import { getSelectedProducts, needsProductSelection } from "./products";
-import { hasHangul } from "@/utils/hasHangul";
 
 /** Gaps that leave a section partly checked. Any other leaves it not checked. */
 const PARTIAL_GAP_REASONS: readonly CoverageGap["reason"][] = [
@@ -32,15 +33,23 @@ export function getRecallGaps(lookup: Lookup): CoverageGap[] {
   return [{ reason: lookup.kind === "barcode" ? "barcodeOnly" : "noNameOrBarcode" }];
 }
 
-/** Returns the gaps shared by the three sections that search the ingredient text. */
-export function getTextGaps(lookup: Lookup, texts: readonly LabelText[]): CoverageGap[] {
-  const ingredientTexts = filterIngredientTexts(texts);
-  if (ingredientTexts.length === 0) {
-    return [{ reason: needsProductSelection(lookup) ? "productNotSelected" : "noIngredientText" }];
+/** A user's text may be another part of the pack, such as the nutrition table. */
+export function filterIngredientLists(texts: readonly LabelText[]): LabelText[] {
+  return filterIngredientTexts(texts).filter(
+    (text) => !isUserText(text) || hasIngredientList(text),
+  );
+}
+
+/** Returns the gaps shared by the three sections that search the ingredient lists. */
+export function getTextGaps(lookup: Lookup, ingredientLists: readonly LabelText[]): CoverageGap[] {
+  if (ingredientLists.length === 0) {
+    if (needsProductSelection(lookup)) return [{ reason: "productNotSelected" }];
+    return [{ reason: lookup.userTexts.length > 0 ? "textWithoutList" : "noIngredientText" }];
   }
-  // The user answers an unsupported language by adding text, so their latest text decides.
-  const decisiveTexts = lookup.userTexts.length > 0 ? lookup.userTexts.slice(-1) : ingredientTexts;
-  const isSupported = decisiveTexts.every(({ text }) => isLanguageSupported(text));
+  // The user answers an unsupported language by adding a list, so their latest list decides.
+  const latestUserList = ingredientLists.findLast(isUserText);
+  const decisiveLists = latestUserList ? [latestUserList] : ingredientLists;
+  const isSupported = decisiveLists.every(({ text }) => isLanguageSupported(text));
   return isSupported ? [] : [{ reason: "unsupportedLanguage" }];
 }
 

@@ -52,7 +52,7 @@ export function describeMissingProduct(lookup: Lookup, { t }: Translator): strin
   const isUnknown =
     lookup.products.length === 0 && statuses.every(({ state }) => state === "empty");
   if (!isUnknown || lookup.userTexts.length > 0) return undefined;
-  if (lookup.kind === "name") return t("results.productNote.unknownName");
+  if (lookup.kind === "name" || lookup.userName) return t("results.productNote.unknownName");
   const isInStoreCode = statuses.some(({ reason }) => reason === "inStoreCode");
   return t(
     isInStoreCode ? "results.productNote.inStoreCode" : "results.productNote.unknownBarcode",

@@ -48,3 +48,7 @@ function getProductTexts(product: Product, productIndex: number): LabelText[] {
 export function filterIngredientTexts(texts: readonly LabelText[]): LabelText[] {
   return texts.filter(({ kind }) => kind === "ingredients");
 }
+
+export function isUserText({ userTextIndex }: LabelText): boolean {
+  return userTextIndex !== undefined;
+}

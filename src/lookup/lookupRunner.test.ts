@@ -98,6 +98,18 @@ describe("a source that answers late", () => {
   });
 });
 
+it("discards an earlier answer that arrives while the new query is being stored", async () => {
+  const { runner, lookups, answerSource } = createTestRunner();
+  await runner.startLookup(NAME_REQUEST);
+
+  await Promise.all([
+    runner.setBarcode(ID, GTIN),
+    answerSource("productInfo", "ok", [buildProduct()]),
+  ]);
+
+  expect((await lookups.getLookup(ID)).products).toEqual([]);
+});
+
 describe("a refresh", () => {
   async function refreshSelectedProduct(product = buildProduct()) {
     const context = createTestRunner();
@@ -148,10 +160,8 @@ describe("a refresh", () => {
   });
 
   it("follows the selected product when it gains a report number", async () => {
-    const { lookups, answerSource } = await refreshSelectedProduct(
-      buildProduct({ id: GTIN, barcode: GTIN }),
-    );
-    const current = buildProduct({ id: "2099", reportNo: "2099", barcode: GTIN });
+    const { lookups, answerSource } = await refreshSelectedProduct(buildProduct({ id: GTIN }));
+    const current = buildProduct({ id: "2099", reportNo: "2099" });
 
     await answerSource("productInfo", "ok", [current]);
 

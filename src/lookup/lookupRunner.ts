@@ -1,19 +1,19 @@
-import { match } from "ts-pattern";
-
 import type { LookupRepository } from "@/db/lookupRepository";
 import type { Lookup, LookupRequest } from "@/types/lookup";
 import { PRODUCT_SOURCE_IDS } from "@/types/records";
 import type { Services } from "@/types/services";
 import { SOURCE_IDS } from "@/types/sources";
-import type { SourceId, SourceQuery } from "@/types/sources";
+import type { SourceId } from "@/types/sources";
 
 import {
   applyProductResult,
   createLookup,
   replaceQueryWithBarcode,
+  replaceUserName,
   setSourceStatus,
 } from "./lookupUpdates";
 import { matchLists } from "./matchLists";
+import { getSourceQuery, queryProducts } from "./querySource";
 
 type LookupUpdater = (lookup: Lookup) => Lookup;
 
@@ -38,8 +38,9 @@ export function createLookupRunner(
   { sources, clock, createId }: Pick<Services, "sources" | "clock" | "createId">,
   lookups: LookupRepository,
 ): LookupRunner {
-  /** The latest request per lookup and source. The answer to an earlier one is discarded. */
-  const latestRequests = new Map<string, Promise<LookupUpdater>>();
+  /** Keyed by lookup and source. The answer to an earlier run is discarded. */
+  const latestRunIds = new Map<string, number>();
+  let runCount = 0;
 
   function getTimestamp(): string {
     return clock.getNow().toISOString();
@@ -56,24 +57,20 @@ export function createLookupRunner(
     );
   }
 
-  async function querySource(sourceId: SourceId, query: SourceQuery): Promise<LookupUpdater> {
+  async function querySource(lookup: Lookup, sourceId: SourceId): Promise<LookupUpdater> {
     if (sourceId === "recall" || sourceId === "importBlock") {
       // updateAndMatch reads the records from the cache that this query refreshes.
-      const status = await sources.clients[sourceId].query(query);
-      return (lookup) => setSourceStatus(lookup, sourceId, status);
+      const status = await sources.clients[sourceId].query(getSourceQuery(lookup));
+      return (current) => setSourceStatus(current, sourceId, status);
     }
-    const result = await sources.clients[sourceId].query(query);
-    return (lookup) => applyProductResult(lookup, sourceId, result);
+    const result = await queryProducts(sources.clients[sourceId], lookup);
+    return (current) => applyProductResult(current, sourceId, result);
   }
 
-  async function runSource(lookup: Lookup, sourceId: SourceId): Promise<void> {
-    const requestKey = `${lookup.id}/${sourceId}`;
-    const request = querySource(sourceId, getSourceQuery(lookup));
-    latestRequests.set(requestKey, request);
-    const applyResult = await request;
-    if (latestRequests.get(requestKey) !== request) return;
-    latestRequests.delete(requestKey);
-    await updateAndMatch(lookup.id, applyResult);
+  async function runSource(lookup: Lookup, sourceId: SourceId, runId: number): Promise<void> {
+    const applyResult = await querySource(lookup, sourceId);
+    if (latestRunIds.get(`${lookup.id}/${sourceId}`) === runId)
+      await updateAndMatch(lookup.id, applyResult);
   }
 
   async function startSources(
@@ -81,6 +78,8 @@ export function createLookupRunner(
     sourceIds: readonly SourceId[],
     updater: LookupUpdater = (lookup) => lookup,
   ): Promise<void> {
+    const runId = ++runCount;
+    sourceIds.forEach((sourceId) => latestRunIds.set(`${id}/${sourceId}`, runId));
     const pending = { state: "pending", fetchedAt: getTimestamp() } as const;
     await updateAndMatch(id, (lookup) =>
       sourceIds.reduce(
@@ -89,7 +88,7 @@ export function createLookupRunner(
       ),
     );
     const lookup = await lookups.getLookup(id);
-    if (lookup) sourceIds.forEach((sourceId) => void runSource(lookup, sourceId));
+    if (lookup) sourceIds.forEach((sourceId) => void runSource(lookup, sourceId, runId));
   }
 
   return {
@@ -103,7 +102,8 @@ export function createLookupRunner(
     refreshLookup: (id) =>
       startSources(id, SOURCE_IDS, (lookup) => ({ ...lookup, createdAt: getTimestamp() })),
     selectProduct: (id, productId) => updateAndMatch(id, (lookup) => ({ ...lookup, productId })),
-    setUserName: (id, userName) => updateAndMatch(id, (lookup) => ({ ...lookup, userName })),
+    setUserName: (id, userName) =>
+      startSources(id, PRODUCT_SOURCE_IDS, (lookup) => replaceUserName(lookup, userName)),
     setBarcode: (id, gtin) =>
       startSources(id, PRODUCT_SOURCE_IDS, (lookup) => replaceQueryWithBarcode(lookup, gtin)),
     setUserText: (id, text, textIndex) =>
@@ -113,13 +113,4 @@ export function createLookupRunner(
         return { ...lookup, userTexts };
       }),
   };
-}
-
-function getSourceQuery({ kind, query }: Lookup): SourceQuery {
-  return match(kind)
-    .returnType<SourceQuery>()
-    .with("barcode", () => ({ kind: "barcode", gtin: query }))
-    .with("name", () => ({ kind: "name", name: query }))
-    .with("ingredient", () => ({ kind: "ingredient" }))
-    .exhaustive();
 }

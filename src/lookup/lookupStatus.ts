@@ -1,9 +1,14 @@
 import type { Lookup, LookupStatus } from "@/types/lookup";
 import { SOURCE_IDS } from "@/types/sources";
-import type { SourceId, SourceState } from "@/types/sources";
+import type { SourceId, SourceState, SourceStatus } from "@/types/sources";
 
 export function isFailedState(state: SourceState): boolean {
   return state === "error" || state === "timeout";
+}
+
+/** True when the source failed, or a list answered from its cache because the phone was offline. */
+export function wasUnreachable({ state, reason }: SourceStatus): boolean {
+  return reason === "offline" || isFailedState(state);
 }
 
 export function getFailedSourceIds(

@@ -3,7 +3,7 @@ import type { Product, ProductSourceId } from "@/types/records";
 import type { SourceId, SourceResult, SourceStatus } from "@/types/sources";
 
 import { isFailedState } from "./lookupStatus";
-import { selectSoleExactMatch } from "./products";
+import { getBarcodeRecords, selectSoleExactMatch } from "./products";
 
 export function createLookup(id: string, request: LookupRequest, createdAt: string): Lookup {
   const pending: SourceStatus = { state: "pending", fetchedAt: createdAt };
@@ -80,6 +80,12 @@ export function toggleSaved(lookup: Lookup): Lookup {
 export function toggleChecklistItem(lookup: Lookup, itemId: string): Lookup {
   const { checklistState } = lookup;
   return { ...lookup, checklistState: { ...checklistState, [itemId]: !checklistState[itemId] } };
+}
+
+/** Drops the candidates that the earlier name found. */
+export function replaceUserName(lookup: Lookup, userName: string): Lookup {
+  if (userName === lookup.userName) return lookup;
+  return { ...lookup, userName, productId: undefined, products: getBarcodeRecords(lookup) };
 }
 
 /** Turns any lookup into a lookup of `gtin`, keeping the name and text that the user supplied. */

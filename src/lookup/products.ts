@@ -5,9 +5,19 @@ import type { Product } from "@/types/records";
 
 import { hasPendingSource } from "./lookupStatus";
 
-/** Returns one record per product that a name lookup found, preferring one with ingredients. */
+/** A name that the user added replaces the query. */
+export function getSearchedName({ userName, query }: Lookup): string {
+  return userName ?? query;
+}
+
+/** Returns the records that carry the looked-up barcode. They need no selection. */
+export function getBarcodeRecords({ kind, query, products }: Lookup): Product[] {
+  return kind === "barcode" ? products.filter(({ barcode }) => barcode === query) : [];
+}
+
+/** Returns one record per product that a name found, preferring one with ingredients. */
 export function getCandidates(lookup: Lookup): Product[] {
-  if (lookup.kind !== "name") return [];
+  if (getBarcodeRecords(lookup).length > 0) return [];
   const candidatesById = new Map<string, Product>();
   for (const product of lookup.products) {
     if (!candidatesById.get(product.id)?.rawIngredients) candidatesById.set(product.id, product);
@@ -20,12 +30,13 @@ export function getCandidates(lookup: Lookup): Product[] {
 
 /** Returns every record of the product that the lookup is about. */
 export function getSelectedProducts(lookup: Lookup): Product[] {
-  if (lookup.kind === "barcode") return lookup.products;
+  const barcodeRecords = getBarcodeRecords(lookup);
+  if (barcodeRecords.length > 0) return barcodeRecords;
   return lookup.products.filter((product) => product.id === lookup.productId);
 }
 
 export function needsProductSelection(lookup: Lookup): boolean {
-  return lookup.kind === "name" && lookup.products.length > 0 && lookup.productId === undefined;
+  return lookup.productId === undefined && getCandidates(lookup).length > 0;
 }
 
 /** Selects a product without asking only when it is the sole match and has the typed name. */
@@ -33,6 +44,9 @@ export function selectSoleExactMatch(lookup: Lookup): Lookup {
   if (!needsProductSelection(lookup) || hasPendingSource(lookup, PRODUCT_SOURCE_IDS)) return lookup;
   const [candidate, ...otherCandidates] = getCandidates(lookup);
   if (!candidate || otherCandidates.length > 0) return lookup;
-  const isExactMatch = normalizeText(candidate.name) === normalizeText(lookup.query);
+  // A name added to a barcode may belong to another maker's product, so the user confirms it.
+  const isExactMatch =
+    lookup.kind === "name" &&
+    normalizeText(candidate.name) === normalizeText(getSearchedName(lookup));
   return isExactMatch ? { ...lookup, productId: candidate.id } : lookup;
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import {
   TIMESTAMP,
@@ -64,6 +64,22 @@ describe("Allergy", () => {
       "notChecked",
       "an unselected product",
       { kind: "name", query: "과자", products: [buildProduct()] },
+    ],
+    ["notChecked", "an allergen statement alone", { userTexts: buildUserTexts("밀, 대두 함유") }],
+    [
+      "notChecked",
+      "a nutrition table",
+      { userTexts: buildUserTexts("영양정보 총 내용량 80g\n나트륨 200mg 10%\n탄수화물 50g 15%") },
+    ],
+    [
+      "notChecked",
+      "a statement added to a Chinese label",
+      { userTexts: buildUserTexts("花生、白砂糖", "대두 함유") },
+    ],
+    [
+      "failed",
+      "a statement alone while a source fails",
+      { userTexts: buildUserTexts("대두 함유"), sourceStatuses: failedStatuses },
     ],
     ["notChecked", "a Chinese label", { userTexts: buildUserTexts("花生、白砂糖") }],
     [

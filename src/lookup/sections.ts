@@ -6,10 +6,16 @@ import type { Provenance, Signal, SignalCategory } from "@/types/signals";
 import type { ListSourceId, SourceId } from "@/types/sources";
 
 import { isProfileEmpty } from "./allergenProfile";
-import { getAllergyGaps, getRecallGaps, getTextGaps, isPartialGap } from "./coverageGaps";
-import { getLabelTexts } from "./labelTexts";
+import {
+  filterIngredientLists,
+  getAllergyGaps,
+  getRecallGaps,
+  getTextGaps,
+  isPartialGap,
+} from "./coverageGaps";
+import { getLabelTexts, isUserText } from "./labelTexts";
 import type { LabelText } from "./labelTexts";
-import { getFailedSourceIds, hasPendingSource, isFailedState } from "./lookupStatus";
+import { getFailedSourceIds, hasPendingSource, wasUnreachable } from "./lookupStatus";
 import { getAllergySignals, getHazardSignals } from "./textSignals";
 
 /** What decides a section's state. */
@@ -22,6 +28,7 @@ interface Coverage {
 /** Returns the four sections in display order. Tiles, History, Share and the explanation use it. */
 export function getSections(lookup: Lookup, profile: AllergenProfile): Section[] {
   const texts = getLabelTexts(lookup);
+  const ingredientLists = filterIngredientLists(texts);
   const isProductPending = hasPendingSource(lookup, PRODUCT_SOURCE_IDS);
   const nameCoverage: Coverage = {
     isPending: isProductPending,
@@ -31,9 +38,10 @@ export function getSections(lookup: Lookup, profile: AllergenProfile): Section[]
   const textCoverage: Coverage = {
     isPending: isProductPending,
     // The label in the user's hand makes the product sources unnecessary.
-    failedSourceIds:
-      lookup.userTexts.length > 0 ? [] : getFailedSourceIds(lookup, PRODUCT_SOURCE_IDS),
-    gaps: getTextGaps(lookup, texts),
+    failedSourceIds: ingredientLists.some(isUserText)
+      ? []
+      : getFailedSourceIds(lookup, PRODUCT_SOURCE_IDS),
+    gaps: getTextGaps(lookup, ingredientLists),
   };
   const hazardList: Provenance = { sourceId: "hazardList", fetchedAt: lookup.createdAt };
 
@@ -51,9 +59,9 @@ function getListSection(
   lookup: Lookup,
   inputCoverage: Coverage,
 ): Section {
-  const { state, reason } = lookup.sourceStatuses[sourceId];
+  const status = lookup.sourceStatuses[sourceId];
   const coverage: Coverage = {
-    isPending: inputCoverage.isPending || state === "pending",
+    isPending: inputCoverage.isPending || status.state === "pending",
     failedSourceIds: [...getFailedSourceIds(lookup, [sourceId]), ...inputCoverage.failedSourceIds],
     gaps: inputCoverage.gaps,
   };
@@ -63,8 +71,9 @@ function getListSection(
   const { signals, fetchedAt } = listMatch;
   const section = createSection(category, coverage, signals, [{ sourceId, fetchedAt }]);
   const wasListSearched = signals.length > 0 || coverage.gaps.every(isPartialGap);
-  const isListUnrefreshed = reason === "offline" || isFailedState(state);
-  return wasListSearched && isListUnrefreshed ? { ...section, cachedListAt: fetchedAt } : section;
+  return wasListSearched && wasUnreachable(status)
+    ? { ...section, cachedListAt: fetchedAt }
+    : section;
 }
 
 function getAllergySection(

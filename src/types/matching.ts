@@ -17,7 +17,6 @@ export interface MatchText {
 
 /** UTF-16 offsets into the original text with ID `textId`; `end` is exclusive. */
 const textRangeSchema = z.object({ textId: z.string(), start: z.number(), end: z.number() });
-export type TextRange = z.infer<typeof textRangeSchema>;
 
 const termMatchSchema = z.object({
   /** The preset ID, custom term ID, hazard ID or the import entry's Korean name. */

@@ -7,6 +7,7 @@ export type CoverageGap =
       reason:
         | "emptyProfile"
         | "noIngredientText"
+        | "textWithoutList"
         | "productNotSelected"
         | "unsupportedLanguage"
         | "noNameOrBarcode"

@@ -81,7 +81,10 @@ export const RESULTS_SCENARIOS: Scenario[] = [
   {
     name: "results-ingredient-text",
     isMain: true,
-    profile: { presetIds: ["soybean"], customTerms: [{ id: "kiwi", label: "키위", synonyms: [] }] },
+    profile: {
+      presetIds: ["soybean"],
+      customTerms: [{ id: "mango", label: "망고", synonyms: [] }],
+    },
     async runSteps(app) {
       await lookUpQuery(app, "ingredient", SUPPLEMENT_TEXT);
       await app.captureScreen();

@@ -8,6 +8,7 @@ import { Touchable } from "@/components/buttons/Touchable";
 import { Text } from "@/components/typography/Text";
 import { BUTTON_HEIGHT, RADIUS, SPACING, TRANSITION_DURATION_MS } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
+import { useKeyboardHeight } from "@/hooks/useKeyboardHeight";
 
 const DISPLAY_DURATION_MS = 4000;
 const DISPLAY_DURATION_WITH_ACTION_MS = 8000;
@@ -29,7 +30,7 @@ export function useSnackbar(): ShowSnackbar {
 
 export function SnackbarHost({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight()) + BOTTOM_OFFSET;
   const [content, setContent] = useState<SnackbarContent>();
 
   useEffect(() => {
@@ -52,10 +53,7 @@ export function SnackbarHost({ children }: PropsWithChildren): ReactElement {
         <Animated.View
           entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
           exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-          style={[
-            styles.snackbar,
-            { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: colors.inverseSurface },
-          ]}
+          style={[styles.snackbar, { bottom, backgroundColor: colors.inverseSurface }]}
         >
           <Text variant="label" color="onInverseSurface" style={styles.message}>
             {content.message}

@@ -1,9 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { useState } from "react";
+import { use, useState } from "react";
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import type { TextInputProps } from "react-native";
 
+import { SheetEditContext } from "@/components/layout/Sheet";
 import { Text } from "@/components/typography/Text";
 import { BUTTON_HEIGHT, FONT_FAMILIES, RADIUS, SPACING, TYPE_SCALE } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
@@ -18,24 +19,29 @@ export interface TextFieldProps extends Omit<
   error?: string;
   /** Shows a counter. Longer text is kept, so that the form can explain the limit. */
   lengthLimit?: number;
-  /** Lets the surrounding sheet move above the keyboard. */
-  isInSheet?: boolean;
 }
 
 export function TextField({
   label,
   error,
   lengthLimit,
-  isInSheet,
+  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const reportSheetEdit = use(SheetEditContext);
   useAnnouncement(error);
 
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  // A sheet moves above the keyboard only for the library's own input.
+  const Input = reportSheetEdit ? BottomSheetTextInput : TextInput;
   const validBorderColor = isFocused ? colors.primary : colors.border;
   const { length } = inputProps.value;
+
+  function handleChangeText(text: string): void {
+    reportSheetEdit?.();
+    onChangeText?.(text);
+  }
 
   return (
     <View style={styles.field}>
@@ -59,6 +65,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           {...inputProps}
+          onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}

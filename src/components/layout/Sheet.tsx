@@ -1,9 +1,10 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
+import { createContext, useEffect, useEffectEvent, useRef, useState } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSnackbar } from "@/components/feedback/SnackbarHost";
 import { Text } from "@/components/typography/Text";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
@@ -11,13 +12,14 @@ import { useTranslator } from "@/hooks/useTranslator";
 
 import { useRegisterOpenSheet } from "./SheetHost";
 
+/** Inside a sheet, the function with which a text field reports an edit. */
+export const SheetEditContext = createContext<(() => void) | undefined>(undefined);
+
 interface SheetProps {
   title: string;
   description?: string;
   /** Must unmount the sheet. */
   onClose: () => void;
-  /** Ignores the backdrop and the swipe, so that a stray touch cannot discard typed text. */
-  isForm?: boolean;
   children: ReactNode;
 }
 
@@ -25,11 +27,17 @@ interface SheetProps {
  * A bottom sheet that is open while it is mounted. Its children render in a portal: they have no
  * navigation context, and receive props one render late, so a text field's state belongs in a child.
  */
-export function Sheet({ title, description, onClose, isForm, children }: SheetProps): ReactElement {
+export function Sheet({ title, description, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslator();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const showSnackbar = useSnackbar();
+  const [inputState, setInputState] = useState<"pristine" | "edited" | "discardAnnounced">(
+    "pristine",
+  );
+  // After an edit, a stray touch on the backdrop or a swipe must not discard the text.
+  const isDismissible = inputState === "pristine";
   useRegisterOpenSheet();
 
   useEffect(() => {
@@ -42,13 +50,21 @@ export function Sheet({ title, description, onClose, isForm, children }: SheetPr
     };
   }, []);
 
+  /** Handles Android's back button and VoiceOver's escape gesture. */
+  function requestClose(): void {
+    if (inputState !== "edited") return onClose();
+    setInputState("discardAnnounced");
+    showSnackbar({ message: t("common.discard.backAgain") });
+  }
+  const handleBackPress = useEffectEvent(requestClose);
+
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   function handleDismiss(): void {
     // The library also reports the dismissal that follows an unmount, when the ref is already null.
@@ -60,7 +76,7 @@ export function Sheet({ title, description, onClose, isForm, children }: SheetPr
       ref={modalRef}
       onDismiss={handleDismiss}
       accessible={false}
-      enablePanDownToClose={!isForm}
+      enablePanDownToClose={isDismissible}
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.xl}
       backgroundStyle={[
@@ -73,7 +89,7 @@ export function Sheet({ title, description, onClose, isForm, children }: SheetPr
           {...backdropProps}
           appearsOnIndex={0}
           disappearsOnIndex={-1}
-          pressBehavior={isForm ? "none" : "close"}
+          pressBehavior={isDismissible ? "close" : "none"}
           accessibilityLabel={t("common.close")}
           accessibilityHint={title}
         />
@@ -94,7 +110,7 @@ export function Sheet({ title, description, onClose, isForm, children }: SheetPr
               </Text>
             )}
           </View>
-          {children}
+          <SheetEditContext value={() => setInputState("edited")}>{children}</SheetEditContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

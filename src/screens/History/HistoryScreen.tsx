@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
-import { Chip } from "@/components/buttons/Chip";
+import { ChoiceChip } from "@/components/buttons/ChoiceChip";
 import { EmptyState } from "@/components/feedback/EmptyState";
 import { LoadingState } from "@/components/feedback/LoadingState";
 import { StorageErrorState } from "@/components/feedback/StorageErrorState";
@@ -42,7 +42,7 @@ export function HistoryScreen({ navigation }: HomeTabProps<"History">): ReactEle
       <View style={styles.toolbar}>
         <WrapRow role="radiogroup">
           {FILTERS.map((value) => (
-            <Chip
+            <ChoiceChip
               key={value}
               label={t(`history.filter.${value}`)}
               isSelected={filter === value}

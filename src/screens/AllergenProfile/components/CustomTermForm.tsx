@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/buttons/Button";
-import { Chip } from "@/components/buttons/Chip";
+import { ChoiceChip } from "@/components/buttons/ChoiceChip";
 import { useSnackbar } from "@/components/feedback/SnackbarHost";
 import { FormButtons } from "@/components/forms/FormButtons";
 import { TextField } from "@/components/forms/TextField";
@@ -39,6 +39,11 @@ export function CustomTermForm({ term, onClose }: CustomTermFormProps): ReactEle
     isSubmitted && parsed.error ? t(`settings.profile.error.${parsed.error}`) : undefined;
   const isSynonymError = parsed.error === "longSynonyms";
 
+  function selectSuggestion(name: string): void {
+    setLabel(name);
+    setTypedSynonyms(undefined);
+  }
+
   function saveTerm(): void {
     setIsSubmitted(true);
     if (parsed.error) return;
@@ -66,17 +71,16 @@ export function CustomTermForm({ term, onClose }: CustomTermFormProps): ReactEle
       {!term && (
         <WrapRow role="radiogroup">
           {SUGGESTED_TERMS.map((suggestion) => suggestion.label[language]).map((name) => (
-            <Chip
+            <ChoiceChip
               key={name}
               label={name}
               isSelected={name === label}
-              onPress={() => setLabel(name)}
+              onPress={() => selectSuggestion(name)}
             />
           ))}
         </WrapRow>
       )}
       <TextField
-        isInSheet
         label={t("settings.profile.label")}
         placeholder={t("settings.profile.labelPlaceholder")}
         value={label}
@@ -84,7 +88,6 @@ export function CustomTermForm({ term, onClose }: CustomTermFormProps): ReactEle
         error={isSynonymError ? undefined : errorMessage}
       />
       <TextField
-        isInSheet
         multiline
         label={t("settings.profile.synonymsLabel")}
         placeholder={t("settings.profile.synonymsPlaceholder")}

@@ -55,7 +55,6 @@ export function CustomTermList({ terms }: { terms: readonly CustomTerm[] }): Rea
       </ListGroup>
       {editor && (
         <Sheet
-          isForm
           title={t(editor.term ? "settings.profile.edit" : "settings.profile.add")}
           onClose={closeEditor}
         >

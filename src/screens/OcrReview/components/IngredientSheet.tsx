@@ -18,7 +18,7 @@ export function IngredientSheet({
   ...formProps
 }: IngredientFormProps & { title: string }): ReactElement {
   return (
-    <Sheet isForm title={title} onClose={formProps.onClose}>
+    <Sheet title={title} onClose={formProps.onClose}>
       <IngredientForm {...formProps} />
     </Sheet>
   );
@@ -41,7 +41,6 @@ function IngredientForm({ initialValue, onSave, onClose }: IngredientFormProps):
   return (
     <>
       <TextField
-        isInSheet
         label={t("scan.chips.fieldLabel")}
         placeholder={t("scan.chips.placeholder")}
         enterKeyHint="done"

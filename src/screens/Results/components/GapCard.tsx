@@ -14,6 +14,7 @@ const GAP_BUTTONS = {
   customTermScript: { icon: "plus", action: "editProfile" },
   productNotSelected: { icon: "package-variant-closed", action: "pickProduct" },
   noIngredientText: { icon: "text-recognition", action: "readLabel" },
+  textWithoutList: { icon: "text-recognition", action: "readLabel" },
   unsupportedLanguage: { icon: "text-recognition", action: "readLabel" },
   noAllergenStatement: { icon: "text-recognition", action: "readLabel" },
   noNameOrBarcode: { icon: "keyboard-outline", action: "enterName" },

@@ -13,6 +13,7 @@ import { useNow } from "@/hooks/useNow";
 import { useTranslator } from "@/hooks/useTranslator";
 import { describeMissingProduct, getLookupSubtitle, getLookupTitle } from "@/lookup/describeLookup";
 import { getLookupStatus } from "@/lookup/lookupStatus";
+import { getCandidates } from "@/lookup/products";
 import type { Lookup } from "@/types/lookup";
 import { isStale } from "@/utils/isStale";
 
@@ -58,10 +59,12 @@ export function LookupHeader({
           {missingProductNote}
         </Text>
       )}
-      {lookup.productId !== undefined && (
+      {getCandidates(lookup).length > 0 && (
         <TextButton
           icon="swap-horizontal"
-          label={t("results.changeProduct")}
+          label={t(
+            lookup.productId ? "results.changeProduct" : "results.gap.productNotSelected.action",
+          )}
           onPress={actions.pickProduct}
         />
       )}

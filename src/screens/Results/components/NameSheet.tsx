@@ -17,7 +17,6 @@ export function NameSheet({ lookup, onClose }: NameSheetProps): ReactElement {
   const { t } = useTranslator();
   return (
     <Sheet
-      isForm
       title={t("results.nameSheet.title")}
       description={t("results.nameSheet.description")}
       onClose={onClose}
@@ -42,7 +41,7 @@ function NameForm({ lookup, onClose }: NameSheetProps): ReactElement {
 
   return (
     <>
-      <QueryField kind="name" isInSheet {...fieldProps} onSubmitEditing={submitName} />
+      <QueryField kind="name" {...fieldProps} onSubmitEditing={submitName} />
       <FormButtons submitLabel={t("common.lookUp")} onSubmit={submitName} onCancel={onClose} />
     </>
   );

@@ -9,7 +9,7 @@ import { Text } from "@/components/typography/Text";
 import { OFFICIAL_URLS } from "@/constants/officialUrls";
 import { useTranslator } from "@/hooks/useTranslator";
 import { describeSourceStatus } from "@/lookup/describeLookup";
-import { isFailedState } from "@/lookup/lookupStatus";
+import { wasUnreachable } from "@/lookup/lookupStatus";
 import type { Lookup } from "@/types/lookup";
 import { SOURCE_IDS } from "@/types/sources";
 
@@ -37,7 +37,7 @@ export function SourceList({
               title={name}
               subtitle={describeSourceStatus(status, translator)}
               trailing={
-                isFailedState(status.state) && (
+                wasUnreachable(status) && (
                   <IconButton
                     icon="refresh"
                     label={t("results.retrySource", { name })}

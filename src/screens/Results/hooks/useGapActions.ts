@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useServices } from "@/contexts/ServicesContext";
 import { hasPendingSource } from "@/lookup/lookupStatus";
-import { needsProductSelection } from "@/lookup/products";
+import { getSearchedName, needsProductSelection } from "@/lookup/products";
 import type { Lookup } from "@/types/lookup";
 import type { RootNavigation } from "@/types/navigation";
 import { PRODUCT_SOURCE_IDS } from "@/types/records";
@@ -19,11 +19,11 @@ export interface GapActions {
   retrySources: (sourceIds: readonly SourceId[]) => void;
 }
 
-type SheetName = "name" | "picker" | "none";
+type SheetName = "name" | "picker";
 
 interface GapActionState {
   actions: GapActions;
-  openSheet: SheetName;
+  openSheet: SheetName | undefined;
   closeSheet: () => void;
 }
 
@@ -31,22 +31,26 @@ export function useGapActions(lookup: Lookup, isNew: boolean): GapActionState {
   const navigation = useNavigation<RootNavigation>();
   const isFocused = useIsFocused();
   const { lookupRunner } = useServices();
-  const [requestedSheet, setRequestedSheet] = useState<SheetName>();
+  const [openSheet, setOpenSheet] = useState<SheetName>();
+  const [offeredName, setOfferedName] = useState(isNew ? undefined : getSearchedName(lookup));
   const lookupId = lookup.id;
 
-  // The picker opens by itself once its list is final, until the user opens or closes a sheet.
+  // The picker opens by itself once per searched name, when its list is final.
   const isPickerDue =
-    isNew &&
-    isFocused &&
     needsProductSelection(lookup) &&
-    !hasPendingSource(lookup, PRODUCT_SOURCE_IDS);
+    !hasPendingSource(lookup, PRODUCT_SOURCE_IDS) &&
+    lookup.userTexts.length === 0;
+  if (isPickerDue && isFocused && !openSheet && offeredName !== getSearchedName(lookup)) {
+    setOfferedName(getSearchedName(lookup));
+    setOpenSheet("picker");
+  }
 
   return {
-    openSheet: requestedSheet ?? (isPickerDue ? "picker" : "none"),
-    closeSheet: () => setRequestedSheet("none"),
+    openSheet,
+    closeSheet: () => setOpenSheet(undefined),
     actions: {
-      enterName: () => setRequestedSheet("name"),
-      pickProduct: () => setRequestedSheet("picker"),
+      enterName: () => setOpenSheet("name"),
+      pickProduct: () => setOpenSheet("picker"),
       readLabel: () => navigation.navigate("LabelCapture", { lookupId }),
       editText: (textIndex) => navigation.navigate("IngredientEntry", { lookupId, textIndex }),
       editProfile: () => navigation.navigate("AllergenProfile"),

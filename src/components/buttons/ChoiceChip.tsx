@@ -7,14 +7,14 @@ import { useColors } from "@/contexts/ColorSchemeContext";
 
 import { Touchable } from "./Touchable";
 
-interface ChipProps {
+interface ChoiceChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
 /** One option of a single choice. */
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): ReactElement {
   const colors = useColors();
   const backgroundColor = isSelected ? colors.inverseSurface : colors.surface;
   return (
