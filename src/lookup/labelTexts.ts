@@ -1,3 +1,4 @@
+import { memoizeByInstance } from "@/matching/memoize";
 import type { Lookup } from "@/types/lookup";
 import type { MatchText } from "@/types/matching";
 import type { Product } from "@/types/records";
@@ -11,22 +12,26 @@ export interface LabelText extends MatchText {
   userTextIndex?: number;
 }
 
-/** Returns every text that the term matchers search: the user's first, then the sources'. */
-export function getLabelTexts(lookup: Lookup): LabelText[] {
-  const userTexts = lookup.userTexts.map(({ text, enteredAt }, index): LabelText => ({
+/** The matchers parse a text once per instance, so the instances outlive a lookup's other changes. */
+const getUserTexts = memoizeByInstance((userTexts: Lookup["userTexts"]): LabelText[] =>
+  userTexts.map(({ text, enteredAt }, index) => ({
     id: `userText/${index}`,
     kind: "ingredients",
     text,
     provenance: { sourceId: "userText", fetchedAt: enteredAt },
     userTextIndex: index,
-  }));
+  })),
+);
+
+/** Returns every text that the term matchers search: the user's first, then the sources'. */
+export function getLabelTexts(lookup: Lookup): LabelText[] {
   const productTexts = getSelectedProducts(lookup).flatMap(getProductTexts);
   // One barcode often has a record per factory, with the same text.
   const distinctProductTexts = productTexts.filter(
     ({ text, kind }, index) =>
       productTexts.findIndex((other) => other.text === text && other.kind === kind) === index,
   );
-  return [...userTexts, ...distinctProductTexts];
+  return [...getUserTexts(lookup.userTexts), ...distinctProductTexts];
 }
 
 function getProductTexts(product: Product, productIndex: number): LabelText[] {

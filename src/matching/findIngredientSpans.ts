@@ -1,7 +1,7 @@
 import { findFreeFromClaims } from "./statements/findFreeFromClaims";
 import { findStatements } from "./statements/findStatements";
 import type { Statement } from "./statements/findStatements";
-import { getMarkers, getSectionKind, isHeading } from "./statements/parseLabel";
+import { getMarkers, getSectionKind } from "./statements/parseLabel";
 import type { Label } from "./statements/parseLabel";
 import { isLineWrap } from "./text/boundaries";
 import { containsSpan, mergeSpans } from "./text/spans";
@@ -45,7 +45,7 @@ function findPunctuation(folded: string): Span[] {
 
 function findMarkerDelimiters(label: Label): Span[] {
   return [
-    ...label.markers.filter(isHeading),
+    ...label.headings,
     ...getMarkers(label, "declarationOpener", "declarationCloser"),
     ...Array.from(label.folded.matchAll(QUANTITY_HEADINGS), toSpan),
   ];

@@ -11,14 +11,11 @@ import { findAllergenStatements } from "./statements/findAllergenStatements";
 import { getLabel, getMarkers, getSectionKind } from "./statements/parseLabel";
 import type { Label, MarkerKind } from "./statements/parseLabel";
 import { findTerms } from "./terms/findTerms";
-import type { TermOccurrence } from "./terms/findTerms";
 import { createTermIndex } from "./terms/termIndex";
 import { hasListComma, removeBrackets } from "./text/boundaries";
+import { createSearchText } from "./text/searchText";
 import { containsSpan, intersectSpans, overlapsSpan } from "./text/spans";
 import type { Span } from "./text/spans";
-
-type WordKind = keyof typeof listWords;
-type Word = TermOccurrence<WordKind>;
 
 /** One line, or one sentence of a line. */
 interface Passage {
@@ -58,20 +55,22 @@ const PROSE_SYNTAX = /!|니다|[세어아해예에]요|시오|[가-힣][을를](
 /** A list can be one item: "Peanuts", "국산 원유 100%". */
 const SOLE_ITEM = /^[a-z]+$|^[가-힣]{1,3}$|(?:100|9\d(?:\.\d+)?) ?%$|^[가-힣]+ ?100 ?%/;
 
-const getWordIndex = memoizeOnce(() => {
+const getFoodIndex = memoizeOnce(() => {
   const { staples, produce, animal } = vocabulary.commonEnglish;
   const englishFoods = [...staples, ...produce, ...animal].flatMap((line) => line.split(" "));
-  const { ingredient, prose, contact } = listWords;
+  const { ingredient } = listWords;
   const foodLists = [
     { ...ingredient, words: [...ingredient.words, ...englishFoods] },
     ...Object.values(ALLERGEN_DEFINITIONS).map(({ direct }) => direct),
   ];
-  return createTermIndex<WordKind>([
-    ...foodLists.map((list) => ({ value: "ingredient" as const, list })),
-    { value: "prose", list: prose },
-    { value: "contact", list: contact },
-  ]);
+  return createTermIndex(foodLists.map((list) => ({ value: "food", list })));
 });
+
+const getOtherWordIndex = memoizeOnce(() =>
+  createTermIndex(
+    (["prose", "contact"] as const).map((value) => ({ value, list: listWords[value] })),
+  ),
+);
 
 /** True when `text` lists ingredients, and false when it is only some other part of a pack. */
 export function hasIngredientList(text: MatchText): boolean {
@@ -84,13 +83,22 @@ export function hasIngredientList(text: MatchText): boolean {
   if (SUPPLEMENT_PANEL.test(label.folded) && MASS.test(label.folded)) return true;
 
   // No word list holds every ingredient, so known foods are required only beside other content.
-  const words = findTerms(getWordIndex(), label);
-  const needsKnownFoods = hasOtherContent(label, words);
+  const otherWords = findTerms(getOtherWordIndex(), label);
+  const proseWords = otherWords.filter(({ value }) => value === "prose");
+  const needsKnownFoods = otherWords.length > 0 || hasOtherContent(label);
   if (!needsKnownFoods && getMarkers(label, ...STATEMENT_MARKERS).length === 0) return true;
-  const isFoodItem = (item: Span): boolean => !needsKnownFoods || isFood(label.folded, item, words);
-  return readPassages(label, items, words, isFoodItem).some(
-    (passage) => isFoodList(passage) || isSoleIngredient(label, passage),
-  );
+  const isFoodItem = (item: Span): boolean =>
+    !needsKnownFoods || isFood(label.folded.slice(item.start, item.end));
+  return Array.from(label.folded.matchAll(PASSAGES)).some(({ 0: passageText, index }) => {
+    const span = { start: index, end: index + passageText.length };
+    const passage = {
+      text: passageText,
+      isProse:
+        PROSE_SYNTAX.test(passageText) || proseWords.some((word) => containsSpan(span, word)),
+      foodItems: findFoodItems(label, span, items, isFoodItem),
+    };
+    return isFoodList(passage) || isSoleIngredient(label, passage);
+  });
 }
 
 function findItems(label: Label): Span[] {
@@ -102,39 +110,35 @@ function findItems(label: Label): Span[] {
   });
 }
 
-function hasOtherContent(label: Label, words: Word[]): boolean {
+function hasOtherContent(label: Label): boolean {
   const patterns = [SUPPLEMENT_PANEL, NUTRIENT_AMOUNT, PACK_SIZE, CONTACT_DETAILS, PROSE_SYNTAX];
   return (
     getMarkers(label, "ingredientHeading", "otherHeading").length > 0 ||
-    words.some(({ value }) => value !== "ingredient") ||
     patterns.some((pattern) => pattern.test(label.folded))
   );
 }
 
-function readPassages(
+/** Stops at CONCLUSIVE_FOOD_COUNT, so that a long list costs no more than a short one. */
+function findFoodItems(
   label: Label,
+  passage: Span,
   items: Span[],
-  words: Word[],
   isFoodItem: (item: Span) => boolean,
-): Passage[] {
-  return Array.from(label.folded.matchAll(PASSAGES), ({ 0: text, index }) => {
-    const span = { start: index, end: index + text.length };
-    return {
-      text,
-      isProse: PROSE_SYNTAX.test(text) || hasWord(span, words, "prose"),
-      foodItems: items
-        .filter((item) => overlapsSpan(item, span))
-        .map((item) => intersectSpans(item, span))
-        .filter((item) => isFoodItem(item) && !isStatedName(label, item, span)),
-    };
-  });
+): Span[] {
+  const foodItems: Span[] = [];
+  for (const item of items.filter((candidate) => overlapsSpan(candidate, passage))) {
+    const part = intersectSpans(item, passage);
+    if (isFoodItem(part) && !isStatedName(label, part, passage)) foodItems.push(part);
+    if (foodItems.length === CONCLUSIVE_FOOD_COUNT) break;
+  }
+  return foodItems;
 }
 
 /** "Salt 0.5 g" is a nutrient. An item in another language cannot be read, so it counts. */
-function isFood(folded: string, item: Span, words: Word[]): boolean {
-  const itemText = folded.slice(item.start, item.end);
+function isFood(itemText: string): boolean {
   if (MASS.test(itemText)) return false;
-  return hasWord(item, words, "ingredient") || countLanguages(itemText).foreign > 0;
+  const hasFoodWord = findTerms(getFoodIndex(), createSearchText(itemText)).length > 0;
+  return hasFoodWord || countLanguages(itemText).foreign > 0;
 }
 
 /** Finds the names of a statement that is too irregular to parse: "우유, 밀 유래 원재료 함유". */
@@ -159,8 +163,4 @@ function isSoleIngredient(label: Label, { text, isProse, foodItems }: Passage): 
     SOLE_ITEM.test(removeBrackets(text).trim()) &&
     foodItems.some((item) => getSectionKind(label, item) === undefined)
   );
-}
-
-function hasWord(span: Span, words: Word[], kind: WordKind): boolean {
-  return words.some((word) => word.value === kind && containsSpan(span, word));
 }

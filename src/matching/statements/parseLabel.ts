@@ -25,6 +25,8 @@ export interface Marker extends Span {
 export interface Label extends SearchText {
   /** In text order. Of two nested phrases only the longer is kept: "may contain", not "contain". */
   markers: Marker[];
+  /** The markers that start a section. */
+  headings: Marker[];
 }
 
 const BEFORE_HEADING = /(?:^|[\n.])[^a-z가-힣,(]*$/;
@@ -47,10 +49,11 @@ const getMarkerIndex = memoizeOnce(() => {
 
 export function parseLabel(original: string): Label {
   const text = createSearchText(original);
-  const markers = findTerms(getMarkerIndex(), text)
+  const candidates = findTerms(getMarkerIndex(), text)
     .map(({ start, end, value }) => ({ start, end, kind: value }))
     .filter((marker) => isInPosition(text.folded, marker));
-  return { ...text, markers: dropNestedSpans(markers) };
+  const markers = dropNestedSpans(candidates);
+  return { ...text, markers, headings: markers.filter(isHeading) };
 }
 
 /** Parses each text once for the allergy, hazard and import matchers together. */
@@ -60,13 +63,13 @@ export function getMarkers(label: Label, ...kinds: MarkerKind[]): Marker[] {
   return label.markers.filter(({ kind }) => kinds.includes(kind));
 }
 
-export function isHeading({ kind }: Marker): boolean {
+function isHeading({ kind }: Marker): boolean {
   return kind === "ingredientHeading" || kind === "otherHeading";
 }
 
 /** Returns the kind of the last heading before `span`. */
 export function getSectionKind(label: Label, span: Span): MarkerKind | undefined {
-  return label.markers.findLast((marker) => isHeading(marker) && marker.end <= span.start)?.kind;
+  return label.headings.findLast(({ end }) => end <= span.start)?.kind;
 }
 
 /** Tells a marker from the same letters in "milk ingredients", "호두 함유량" and "프리미엄". */
