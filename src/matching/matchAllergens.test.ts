@@ -32,6 +32,14 @@ describe("terms", () => {
     expect(getIds(text)).toEqual(expected);
   });
 
+  it("finds no milk in an oil that 함유 follows", () => {
+    expect(getIds("설탕, 팜유 함유")).toEqual([]);
+  });
+
+  it("reports overlapping terms as one word", () => {
+    expect(matchText("설탕, 우유단백")[0].matchedTerms).toEqual(["우유단백"]);
+  });
+
   it("counts oyster as shellfish too", () => {
     expect(getIds("굴")).toEqual(["oyster", "shellfish"]);
   });

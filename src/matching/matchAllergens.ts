@@ -101,8 +101,19 @@ function getBasis(
 function rankMentions(mentions: AllergenMention[]): AllergenMention[] {
   if (mentions.length < 2) return mentions;
   return [...groupBy(mentions, ({ textId }) => textId).values()]
-    .flatMap(dropNestedSpans)
+    .flatMap((textMentions) => joinOverlappingMentions(dropNestedSpans(textMentions)))
     .sort((a, b) => compareBases(a.basis, b.basis));
+}
+
+/** 우유 and 유단백 overlap in "우유단백", which a card shows as one word. */
+function joinOverlappingMentions(mentions: AllergenMention[]): AllergenMention[] {
+  const joined: AllergenMention[] = [];
+  for (const mention of mentions) {
+    const last = joined.at(-1);
+    if (last?.basis === mention.basis && overlapsSpan(last, mention)) last.end = mention.end;
+    else joined.push({ ...mention });
+  }
+  return joined;
 }
 
 function compareBases(first: Basis, second: Basis): number {
