@@ -15,7 +15,16 @@ export const devSettingsSchema = z.object({
   cameraPermission: z.enum(["undetermined", "granted", "denied"]),
   locationPermission: z.enum(["granted", "denied"]),
   textRecognition: z.enum(["text", "empty", "oversized", "error", "hang"]),
-  model: z.enum(["valid", "corrupt", "noSpace", "loadError", "notConfigured"]),
+  model: z.enum([
+    "valid",
+    "corrupt",
+    "noSpace",
+    "downloadError",
+    "loadError",
+    "generationError",
+    "verdict",
+    "notConfigured",
+  ]),
   ads: z.enum(["fill", "noFill", "error", "hang"]),
 });
 

@@ -6,7 +6,7 @@ import { createStandInExplainer } from "./standInExplainer";
 import { createStandInModelFiles } from "./standInModelFiles";
 
 /** The URL is never requested. */
-export const STAND_IN_MODEL_CONFIG: ModelConfig = {
+const STAND_IN_MODEL_CONFIG: ModelConfig = {
   url: "https://models.invalid/stand-in.gguf",
   version: "stand-in-1",
   sizeBytes: 480_000_000,

@@ -14,6 +14,8 @@ import { waitForDuration } from "./waitForDuration";
 
 export const GENERATION_DURATION_MS = 1500;
 
+const VERDICT_OUTPUT = JSON.stringify({ recall: "This product is fine to eat." });
+
 const INGREDIENT_PHRASE: LocalizedText = {
   en: "appears in the ingredients",
   ko: "원재료에 적혀 있어요",
@@ -108,10 +110,12 @@ export function createStandInExplainer(devSettings: DevSettingsStore): Explainer
   return {
     runWithModel: async (task) => {
       await waitForDuration(GENERATION_DURATION_MS);
-      if (devSettings.getSettings().model === "loadError") {
-        throw new ModelLoadError("DevSettings.model=loadError");
-      }
-      return task(async (prompt) => writeStandInOutput(prompt));
+      const { model } = devSettings.getSettings();
+      if (model === "loadError") throw new ModelLoadError(`DevSettings.model=${model}`);
+      if (model === "generationError") throw new Error(`DevSettings.model=${model}`);
+      return task(async (prompt) =>
+        model === "verdict" ? VERDICT_OUTPUT : writeStandInOutput(prompt),
+      );
     },
   };
 }

@@ -42,7 +42,9 @@ export function createStandInModelFiles(
       await waitForDuration(DOWNLOAD_DURATION_MS / CHUNK_COUNT);
       await haltIfReplaced();
       if (signal.aborted) return { state: "paused" };
-      if (devSettings.getSettings().network === "offline") return { state: "failed" };
+      const { model, network } = devSettings.getSettings();
+      const isDropped = model === "downloadError" && downloadedBytes >= sizeBytes / 2;
+      if (isDropped || network === "offline") return { state: "failed" };
       downloadedBytes += sizeBytes / CHUNK_COUNT;
       try {
         await storage.setItem(FILE_KEYS.partial, String(downloadedBytes));

@@ -1,5 +1,6 @@
 // Usage: npm run screenshots [filter]. The filter is part of "<variant>/<scenario>".
 import { existsSync, rmSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import pLimit from "p-limit";
 import { chromium } from "playwright-core";
@@ -11,7 +12,7 @@ import { VARIANTS } from "./variants";
 
 const DEV_PROJECT_ROOT = path.join(PROJECT_ROOT, "dev");
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, "screenshots");
-const CONCURRENCY = 2;
+const CONCURRENCY = Math.min(availableParallelism(), 4);
 
 function findChromium(): string {
   const searchDirectories = String(process.env.PATH).split(path.delimiter);

@@ -1,5 +1,7 @@
-import type { en } from "@/locales/en";
+import type { GenerationFailure } from "@/explanation/generateExplanation";
+import type { ModelState } from "@/types/explanation";
 
+import type { DevSettings } from "../../../dev/devSettings";
 import type { AppDriver } from "../AppDriver";
 import type { Scenario } from "../scenario";
 import {
@@ -15,10 +17,7 @@ import {
   submitQuery,
 } from "../steps";
 
-async function captureModelState(
-  app: AppDriver,
-  state: keyof typeof en.explanation.model,
-): Promise<void> {
+async function captureModelState(app: AppDriver, state: ModelState): Promise<void> {
   const title = app.t(`explanation.model.${state}.title`);
   await app.findElement(app.page.getByText(title, { exact: true }));
   await app.captureScreen(state);
@@ -33,6 +32,40 @@ async function openExplanation(app: AppDriver, productId: string): Promise<void>
 async function returnHome(app: AppDriver): Promise<void> {
   await goBack(app);
   await goBack(app);
+}
+
+async function captureStateAfterRelaunch(app: AppDriver, state: ModelState): Promise<void> {
+  await app.page.reload();
+  await openSettingsRow(app, app.t("settings.aiModel"));
+  await captureModelState(app, state);
+}
+
+function createDownloadFailureScenario(model: DevSettings["model"], state: ModelState): Scenario {
+  return {
+    name: `model-${model}`,
+    devSettings: { model },
+    async runSteps(app) {
+      await openSettingsRow(app, app.t("settings.aiModel"));
+      await app.pressControl(app.t("explanation.download"));
+      await captureModelState(app, state);
+    },
+  };
+}
+
+function createGenerationFailureScenario(
+  model: DevSettings["model"],
+  failure: GenerationFailure,
+): Scenario {
+  return {
+    name: `explanation-${failure}`,
+    devSettings: { model },
+    async runSteps(app) {
+      await openExplanation(app, "roastedNutCrunchBar");
+      await app.pressControl(app.t("explanation.download"));
+      await app.waitForText(app.t(`explanation.failure.${failure}.title`));
+      await app.captureScreen();
+    },
+  };
 }
 
 export const EXPLANATION_SCENARIOS: Scenario[] = [
@@ -68,16 +101,9 @@ export const EXPLANATION_SCENARIOS: Scenario[] = [
       await app.captureScreen("no-signals");
     },
   },
-  {
-    name: "explanation-load-failed",
-    devSettings: { model: "loadError" },
-    async runSteps(app) {
-      await openExplanation(app, "roastedNutCrunchBar");
-      await app.pressControl(app.t("explanation.download"));
-      await app.waitForText(app.t("explanation.failure.loadFailed.title"));
-      await app.captureScreen();
-    },
-  },
+  createGenerationFailureScenario("loadError", "loadFailed"),
+  createGenerationFailureScenario("generationError", "generationFailed"),
+  createGenerationFailureScenario("verdict", "outputRejected"),
   {
     name: "explanation-slow-sources",
     profile: PROFILE,
@@ -111,22 +137,21 @@ export const EXPLANATION_SCENARIOS: Scenario[] = [
       await app.captureScreen("delete");
     },
   },
+  createDownloadFailureScenario("corrupt", "corrupt"),
+  createDownloadFailureScenario("noSpace", "notEnoughStorage"),
+  createDownloadFailureScenario("downloadError", "interrupted"),
   {
-    name: "model-hash-mismatch",
-    devSettings: { model: "corrupt" },
+    name: "model-at-launch",
     async runSteps(app) {
       await openSettingsRow(app, app.t("settings.aiModel"));
       await app.pressControl(app.t("explanation.download"));
-      await captureModelState(app, "corrupt");
-    },
-  },
-  {
-    name: "model-disk-full",
-    devSettings: { model: "noSpace" },
-    async runSteps(app) {
-      await openSettingsRow(app, app.t("settings.aiModel"));
-      await app.pressControl(app.t("explanation.download"));
-      await captureModelState(app, "notEnoughStorage");
+      await app.waitForText(app.t("explanation.deleteModel.action"));
+      await app.page.evaluate(() => localStorage.removeItem("dev/modelFiles/model"));
+      await captureStateAfterRelaunch(app, "missing");
+      await app.page.evaluate((key) => {
+        localStorage.setItem(key, String(localStorage.getItem(key)).replace("stand-in", "earlier"));
+      }, "salpim/aiModel");
+      await captureStateAfterRelaunch(app, "outdated");
     },
   },
   {
