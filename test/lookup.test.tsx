@@ -159,6 +159,15 @@ describe("the product picker", () => {
     expect(screen.getByRole("button", { name: /^Allergy: Walnut/ })).toBeOnTheScreen();
   });
 
+  it("drops the recall of another product once the user picks theirs", async () => {
+    await renderApp();
+    await submitName("nut crunch");
+
+    await pressButton(/^Nut Crunch Choco Ball/);
+
+    expect(getRegion(RECALL).getByText(NO_MATCH)).toBeOnTheScreen();
+  });
+
   it("selects nothing when Android's back button closes it", async () => {
     const app = await renderApp({ profile: PEANUT_PROFILE });
     await submitName("nut crunch");

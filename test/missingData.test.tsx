@@ -7,6 +7,7 @@ import {
   getRegion,
   openTab,
   pressButton,
+  pressElement,
   submitIngredients,
   submitName,
 } from "./userActions";
@@ -38,6 +39,15 @@ it.each(["Allergy", "Hazard", "Import ban"])(
     expect(getRegion(title).queryByText(NO_MATCH)).toBeNull();
   },
 );
+
+it("makes Read label the main action while there is no ingredient list", async () => {
+  await renderApp();
+  await submitName(BARCODES.unknownImport);
+
+  await pressElement(screen.getAllByRole("button").at(-1));
+
+  expect(screen.getByRole("heading", { name: "Read label" })).toBeOnTheScreen();
+});
 
 it("never reports no match for text in another script", async () => {
   await renderApp({ profile: { presetIds: ["peanut"] } });

@@ -33,9 +33,9 @@ export function describeDates(provenance: Provenance, translator: Translator): s
   return `${recordDate ? t("results.recordDate", { recordDate }) : t("results.noRecordDate")} · ${fetchedTime}`;
 }
 
-/** Returns the source's name and its fetched time. */
+/** Returns the source's name and its fetched time, on two lines. */
 export function describeSource(provenance: Provenance, translator: Translator): string {
-  return `${translator.t(`results.source.${provenance.sourceId}`)} · ${describeFetchedTime(provenance, translator)}`;
+  return `${translator.t(`results.source.${provenance.sourceId}`)}\n${describeFetchedTime(provenance, translator)}`;
 }
 
 function describeFetchedTime({ sourceId, fetchedAt }: Provenance, { t }: Translator): string {

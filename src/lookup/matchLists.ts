@@ -39,15 +39,19 @@ export function matchLists(lookup: Lookup, lists: CachedLists): Lookup {
 }
 
 function getRecallSignals(lookup: Lookup, list: CachedList<RecallEntry>): RecallSignal[] {
+  const products = getSelectedProducts(lookup);
+  // A picked product's full name replaces the part that the user typed. It is still searched
+  // without its maker, because a notice may name the importer or the distributor instead.
+  const names = lookup.productId ? products.map(({ name }) => name) : getTypedNames(lookup);
   const queries: RecallQuery[] = [
     ...(lookup.kind === "barcode" ? [{ barcode: lookup.query }] : []),
-    ...getSelectedProducts(lookup).map(({ name, manufacturer, barcode, reportNo }) => ({
+    ...products.map(({ name, manufacturer, barcode, reportNo }) => ({
       productName: name,
       manufacturer,
       barcode,
       reportNo,
     })),
-    ...getTypedNames(lookup).map((productName) => ({ productName })),
+    ...names.map((productName) => ({ productName })),
   ];
   return matchRecalls(list.entries, queries).map((match) => ({
     ...match,

@@ -23,7 +23,7 @@ it("reports a failed source instead of no match", () => {
 
 it("qualifies the no-match sentence of a partly checked section", () => {
   expect(getShareText({})).toMatch(
-    /No matching record.*\n.*\nPartly checked: Only the barcode was checked/,
+    /No matching record(.+\n)+Partly checked: Only the barcode was checked/,
   );
 });
 

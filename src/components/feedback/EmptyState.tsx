@@ -9,6 +9,7 @@ import { SPACING } from "@/constants/theme";
 
 interface EmptyStateProps {
   icon: IconName;
+  /** Each sentence starts a line. */
   title: string;
   description?: string;
   /** The buttons that say what to do next. */
@@ -22,7 +23,7 @@ export function EmptyState({ icon, title, description, children }: EmptyStatePro
       <Illustration icon={icon} />
       <View style={styles.group}>
         <Text role="heading" variant="title" align="center">
-          {title}
+          {title.replaceAll(". ", ".\n")}
         </Text>
         {description !== undefined && (
           <Text variant="label" color="muted" align="center">

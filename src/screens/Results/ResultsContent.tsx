@@ -20,6 +20,7 @@ import { Checklist } from "./components/Checklist";
 import { LookupHeader } from "./components/LookupHeader";
 import { NameSheet } from "./components/NameSheet";
 import { ProductPickerSheet } from "./components/ProductPickerSheet";
+import { ResultsFooter } from "./components/ResultsFooter";
 import { SectionTiles } from "./components/SectionTiles";
 import { SignalSection } from "./components/SignalSection";
 import { SourceList } from "./components/SourceList";
@@ -84,6 +85,7 @@ export function ResultsContent({
         <Checklist lookup={lookup} />
         <SourceList lookup={lookup} actions={actions} />
       </ScrollBody>
+      <ResultsFooter lookupId={lookup.id} sections={sections} onReadLabel={actions.readLabel} />
       {openSheet === "name" && <NameSheet lookup={lookup} onClose={closeSheet} />}
       {openSheet === "picker" && (
         <ProductPickerSheet lookup={lookup} onReadLabel={actions.readLabel} onClose={closeSheet} />

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/buttons/Button";
 import { NoticeStrip } from "@/components/feedback/NoticeStrip";
 import { OfflineBanner } from "@/components/feedback/OfflineBanner";
-import { BottomBar } from "@/components/layout/BottomBar";
 import { LookupLoader } from "@/components/layout/LookupLoader";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
@@ -14,7 +12,7 @@ import { InterstitialAd } from "./components/InterstitialAd";
 import { ResultActions } from "./components/ResultActions";
 import { ResultsContent } from "./ResultsContent";
 
-export function ResultsScreen({ route, navigation }: RootScreenProps<"Results">): ReactElement {
+export function ResultsScreen({ route }: RootScreenProps<"Results">): ReactElement {
   const { t } = useTranslator();
   const { lookupId, isNew = false } = route.params;
   return (
@@ -26,13 +24,6 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<"Results">)
         {(lookup) => (
           <>
             <ResultsContent lookup={lookup} isNew={isNew} />
-            <BottomBar>
-              <Button
-                icon="text-box-outline"
-                label={t("results.explain")}
-                onPress={() => navigation.navigate("Explanation", { lookupId })}
-              />
-            </BottomBar>
             {isNew && <InterstitialAd lookup={lookup} />}
           </>
         )}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
 import { ChoiceChip } from "@/components/buttons/ChoiceChip";
@@ -69,7 +70,7 @@ export function CustomTermForm({ term, onClose }: CustomTermFormProps): ReactEle
   return (
     <>
       {!term && (
-        <WrapRow role="radiogroup">
+        <WrapRow role="radiogroup" style={styles.suggestions}>
           {SUGGESTED_TERMS.map((suggestion) => suggestion.label[language]).map((name) => (
             <ChoiceChip
               key={name}
@@ -107,3 +108,7 @@ export function CustomTermForm({ term, onClose }: CustomTermFormProps): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { rowGap: 0 },
+});

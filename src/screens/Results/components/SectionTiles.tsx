@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  header: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 32 },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, minHeight: 32 },
   name: { flex: 1 },
 });

@@ -20,13 +20,15 @@ export function SourceErrorCard({ lookup, section, actions }: SourceErrorCardPro
   const { t } = useTranslator();
   const { failedSourceIds, gaps } = section;
   const blockingGap = gaps.find((gap) => !isPartialGap(gap));
+  const sourceNames = failedSourceIds.map((sourceId) => t(`results.source.${sourceId}`));
   const causes = failedSourceIds.map((sourceId) => {
     const { state, reason } = lookup.sourceStatuses[sourceId];
-    return `${t(`results.source.${sourceId}`)}: ${t(`results.sourceStatus.${reason ?? state}`)}`;
+    return t(`results.sourceStatus.${reason ?? state}`);
   });
+  const description = `${[...new Set(causes)].join(" · ")} (${sourceNames.join(", ")})`;
 
   return (
-    <UncheckedCard title={t("results.sourceFailed")} description={causes.join("\n")}>
+    <UncheckedCard title={t("results.sourceFailed")} description={description}>
       <Button
         isCompact
         variant="secondary"
