@@ -63,6 +63,16 @@ if (!importBlockPath || !recallPath) {
 
 const importBlocks = parseImportBlockRows(readRows(importBlockPath));
 const recalls = parseRecallRows(readRows(recallPath));
+let lineNumber = 0;
 createInterface({ input: process.stdin }).on("line", (line) => {
-  if (line.trim() !== "") console.log(matchLine(line, importBlocks, recalls));
+  lineNumber += 1;
+  if (line.trim() === "") return;
+  try {
+    console.log(matchLine(line, importBlocks, recalls));
+  } catch (error) {
+    console.error(
+      `Input line ${lineNumber}: ${error instanceof z.ZodError ? z.prettifyError(error) : String(error)}`,
+    );
+    process.exit(1);
+  }
 });

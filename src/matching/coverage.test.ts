@@ -54,6 +54,7 @@ describe("hasAllergenStatement", () => {
     ["ingredients", "water, contains 2% or less of milk"],
     ["ingredients", "sugar, lecithin (contains soy)"],
     ["ingredients", "Contains oats, honey, salt"],
+    ["ingredients", "flour, salt. Contains: wheat, soy and"],
     ["ingredients", "rice. May contain peanuts."],
     ["ingredients", "복합조미식품(덱스트린,\n대두 함유)"],
     ["ingredients", "복합조미식품(덱스트린 2.5%, 대두 함유)"],

@@ -21,6 +21,8 @@ const ENGLISH_WORD_WEIGHT = 0.5;
 const CONCLUSIVE_WORD_COUNT = 10;
 const MAX_UNKNOWN_WORDS_PER_KNOWN_WORD = 2;
 
+/** The photo ends inside the statement: "Contains: wheat, soy and". */
+const UNFINISHED_LIST = /(?:[,&]|\b(?:and|or))\s*$/;
 const LATIN_NAME = /^[^가-힣]*[a-z][^가-힣]*$/;
 /** A bracket belongs to an ingredient when it follows one on its line, or the list continues. */
 const BEFORE_INGREDIENT_BRACKET = /[a-z가-힣\d%)\]}] *$/;
@@ -69,7 +71,9 @@ function hasDeclaration(label: Label): boolean {
     getMarkers(label, "declarationWithoutNames").length > 0 ||
     findAllergenStatements(label).some(
       (statement) =>
-        statement.kind === "declaration" && !isInIngredientBracket(label.folded, statement.start),
+        statement.kind === "declaration" &&
+        !UNFINISHED_LIST.test(label.folded.slice(statement.start, statement.end)) &&
+        !isInIngredientBracket(label.folded, statement.start),
     )
   );
 }

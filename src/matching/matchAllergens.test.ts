@@ -40,6 +40,13 @@ describe("terms", () => {
     expect(matchText("설탕, 우유단백")[0].matchedTerms).toEqual(["우유단백"]);
   });
 
+  it("reads a claim that a facility sentence refers back to as a precaution", () => {
+    const text =
+      "Rice flour. Not manufactured with milk or peanut ingredients. Produced in a GMP facility that processes other\ningredients containing these allergens.";
+
+    expect(getBases(text)).toEqual({ milk: "precautionary", peanut: "precautionary" });
+  });
+
   it("counts oyster as shellfish too", () => {
     expect(getIds("굴")).toEqual(["oyster", "shellfish"]);
   });

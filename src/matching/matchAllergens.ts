@@ -31,6 +31,7 @@ const BASES_STRONGEST_FIRST: readonly Basis[] = [
   "precautionary",
 ];
 
+const BACK_REFERENCE = /\b(?:these|those|such|above)\s+(?:allergens|ingredients)/;
 const ALLERGY_WORD = /알레르기|알러지|알레르겐|allerg|undeclared/;
 
 /** Returns one match per allergen of `profile`: strongest basis first, then in profile order. */
@@ -72,14 +73,29 @@ function findMentions(text: MatchText, customIndex: TermIndex<AllergenTerm>): Al
   return [...findTerms(getPresetIndex(), label), ...customOccurrences].flatMap((occurrence) => {
     const { start, end, value, ambiguousExclusion } = occurrence;
     if (ambiguousExclusion && !canBeTwoItems(ambiguousExclusion)) return [];
-    if (claims.some((claim) => containsSpan(claim, occurrence))) return [];
-
+    const isClaimedAbsent = claims.some((claim) => containsSpan(claim, occurrence));
     // The later marker decides: "Allergens: milk may be present".
-    const statement = statements.findLast((candidate) => overlapsSpan(candidate, occurrence));
+    const statement = isClaimedAbsent
+      ? findBackReference(label.folded, statements, occurrence)
+      : statements.findLast((candidate) => overlapsSpan(candidate, occurrence));
+    if (isClaimedAbsent && !statement) return [];
+
     const basis = getBasis(text, statement, value);
     if (!basis) return [];
     return [{ start, end, textId: text.id, text: label, allergenId: value.allergenId, basis }];
   });
+}
+
+/** "Made without milk. Produced in a facility that processes these allergens." */
+function findBackReference(
+  folded: string,
+  statements: Statement[],
+  name: Span,
+): Statement | undefined {
+  return statements.find(
+    ({ kind, start }) =>
+      kind === "precaution" && start >= name.end && BACK_REFERENCE.test(folded.slice(start)),
+  );
 }
 
 function getBasis(
