@@ -15,7 +15,7 @@ export async function openExplanation({ barcode = BARCODES.recalledBar, ...optio
   const app = await renderApp({ profile: { presetIds: ["peanut", "milk"] }, ...options });
   await app.scanBarcode(barcode);
   await flushUpdates();
-  await pressButton(options.language === "ko" ? "쉽게 설명 보기" : "Explain");
+  await pressButton(options.language === "ko" ? "쉬운 설명" : "Explain");
   return app;
 }
 

@@ -149,6 +149,16 @@ it("retries a list that answered from its cache once the phone is online", async
   expect(getRegion(RECALL).queryByText(/Cached list from/)).toBeNull();
 });
 
+it("completes an offline lookup with one tap once the phone is online", async () => {
+  const app = await renderApp({ devSettings: { network: "offline" }, profile: PEANUT_PROFILE });
+  await submitName(BARCODES.noSignals);
+  await app.updateDevSettings({ network: "wifi" });
+
+  await pressButton("Ask the missing sources again");
+
+  expect(screen.getAllByText(NO_MATCH)).toHaveLength(4);
+});
+
 describe("the product picker", () => {
   it("checks the ingredients of the product that the user picks", async () => {
     await renderApp({ profile: { presetIds: ["walnut"] } });

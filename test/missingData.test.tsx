@@ -124,6 +124,17 @@ describe("completing a lookup", () => {
     expect(screen.getByRole("button", { name: "Allergy: Buckwheat" })).toBeOnTheScreen();
   });
 
+  it("corrects a misspelt name", async () => {
+    await renderApp();
+    await submitName("고추가루");
+    await pressButton("Correct the name");
+    fireEvent.changeText(screen.getByDisplayValue("고추가루"), "고춧가루");
+
+    await pressButton("Look up");
+
+    expect(getRegion(RECALL).getAllByText(/Matched by name only/)).toHaveLength(4);
+  });
+
   it("keeps a typed name after one press of Android's back button, and closes after two", async () => {
     const app = await renderApp();
     await submitName(BARCODES.unknownImport);

@@ -91,9 +91,7 @@ describe("the allergen profile", () => {
 
     await submitIngredients("설탕, 망고농축액. 우유 함유");
 
-    expect(
-      getRegion("Allergy").getByText(/no name in the label’s language: Mango/),
-    ).toBeOnTheScreen();
+    expect(getRegion("Allergy").getByText("These terms were not checked: Mango")).toBeOnTheScreen();
   });
 
   it("matches a custom term by a name that the user adds", async () => {

@@ -34,7 +34,7 @@ export function getLookupSubtitle(lookup: Lookup): string {
     lookup.kind === "barcode"
       ? lookup.query
       : getSelectedProducts(lookup).find(({ barcode }) => barcode)?.barcode;
-  return [getManufacturer(lookup), gtin && formatBarcode(gtin)].filter(Boolean).join(" · ");
+  return [getManufacturer(lookup), gtin && formatBarcode(gtin)].filter(Boolean).join("\u00a0· ");
 }
 
 export function describeSourceStatus(
@@ -52,7 +52,8 @@ export function describeMissingProduct(lookup: Lookup, { t }: Translator): strin
   const isUnknown =
     lookup.products.length === 0 && statuses.every(({ state }) => state === "empty");
   if (!isUnknown || lookup.userTexts.length > 0) return undefined;
-  if (lookup.kind === "name" || lookup.userName) return t("results.productNote.unknownName");
+  if (lookup.kind === "name") return t("results.productNote.unknownName");
+  if (lookup.userName) return t("results.productNote.unknownProduct");
   const isInStoreCode = statuses.some(({ reason }) => reason === "inStoreCode");
   return t(
     isInStoreCode ? "results.productNote.inStoreCode" : "results.productNote.unknownBarcode",

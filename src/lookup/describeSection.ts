@@ -1,16 +1,21 @@
 import type { Translator } from "@/locales/translators";
-import type { CoverageGap, Section } from "@/types/sections";
+import type { CoverageGap, Section, SectionState } from "@/types/sections";
 
 /** The only gate on the no-match sentence: it needs a search that ran and found nothing. */
 export function isNoMatch({ state, signals }: Section): boolean {
   return signals.length === 0 && (state === "checked" || state === "partlyChecked");
 }
 
+/** The state to name. "Not checked" would contradict a section's own cards. */
+export function getDisplayState({ state, signals }: Section): SectionState {
+  const isUnchecked = state === "failed" || state === "notChecked";
+  return isUnchecked && signals.length > 0 ? "partlyChecked" : state;
+}
+
 /** Returns a tile's lines: what matched, then the state unless matches fill a checked section. */
-export function summarizeSection(
-  { state, signals, cachedListAt }: Section,
-  { t, language }: Translator,
-): string[] {
+export function summarizeSection(section: Section, { t, language }: Translator): string[] {
+  const { signals, cachedListAt } = section;
+  const state = getDisplayState(section);
   const names = signals.map((signal) =>
     signal.category === "recall"
       ? t(`results.recall.basis.${signal.matchBasis}`)
@@ -35,7 +40,7 @@ export function describeGap(
 ): { title: string; description: string } {
   const terms = gap.reason === "customTermScript" ? gap.termLabels.join(", ") : undefined;
   return {
-    title: t(`results.gap.${gap.reason}.title`),
-    description: t(`results.gap.${gap.reason}.description`, { terms }),
+    title: t(`results.gap.${gap.reason}.title`, { terms }),
+    description: t(`results.gap.${gap.reason}.description`),
   };
 }

@@ -28,7 +28,11 @@ export async function queryProducts(
     request,
     client.query({ kind: "name", name: lookup.userName }),
   ]);
+  // A record with a barcode is either in `byBarcode` or of another product.
+  const candidates = byName.records.filter(({ barcode }) => barcode === undefined);
   if (isFailedState(byBarcode.state))
-    return { ...byBarcode, records: [...byBarcode.records, ...byName.records] };
-  return byBarcode.state === "ok" ? byBarcode : byName;
+    return { ...byBarcode, records: [...byBarcode.records, ...candidates] };
+  if (byBarcode.state === "ok") return byBarcode;
+  const state = byName.state === "ok" && candidates.length === 0 ? "empty" : byName.state;
+  return { ...byName, state, records: candidates };
 }

@@ -7,7 +7,7 @@ import { SOURCE_IDS } from "@/types/sources";
 
 import { getProfileLabels, isProfileEmpty } from "./allergenProfile";
 import { describeSourceStatus, getLookupSubtitle, getLookupTitle } from "./describeLookup";
-import { describeGap, isNoMatch } from "./describeSection";
+import { describeGap, getDisplayState, isNoMatch } from "./describeSection";
 import { describeDates, describeSignal, describeSource } from "./describeSignal";
 import { getSections } from "./sections";
 
@@ -58,7 +58,7 @@ function getSectionLines(section: Section, translator: Translator): string[] {
   }
   if (cachedListAt) lines.push(t("results.cachedList", { fetchedAt: cachedListAt }));
 
-  const stateLabel = t(`common.sectionState.${state}`);
+  const stateLabel = t(`common.sectionState.${getDisplayState(section)}`);
   if (state === "pending") return [...lines, stateLabel];
   if (state === "failed") return [...lines, `${stateLabel}: ${t("results.sourceFailed")}`];
   return [...lines, ...gaps.map((gap) => `${stateLabel}: ${describeGap(gap, translator).title}`)];

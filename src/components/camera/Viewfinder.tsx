@@ -7,6 +7,7 @@ import { Text } from "@/components/typography/Text";
 import { BRAND_COLORS, RADIUS, SPACING } from "@/constants/theme";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useTranslator } from "@/hooks/useTranslator";
 import type { CameraMode, ScannedCode } from "@/types/camera";
 
@@ -41,6 +42,7 @@ export function Viewfinder({
   const { camera } = useServices();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { previewRef, isCapturing, captureWarning, capturePhoto } = usePhotoCapture(onPhotoTaken);
+  const isShortWindow = useIsShortWindow();
   const warning = captureWarning ?? barcodeWarning;
   useAnnouncement(warning);
 
@@ -69,9 +71,11 @@ export function Viewfinder({
             {warning ?? t(`scan.hint.${mode}`)}
           </Text>
         </View>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
-          {t(`scan.tip.${mode}`)}
-        </Text>
+        {!isShortWindow && (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_CAPTION_SCALE} style={styles.caption}>
+            {t(`scan.tip.${mode}`)}
+          </Text>
+        )}
         <Button
           variant="inverse"
           icon="text-recognition"

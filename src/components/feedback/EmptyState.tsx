@@ -6,6 +6,7 @@ import type { IconName } from "@/components/media/Icon";
 import { Illustration } from "@/components/media/Illustration";
 import { Text } from "@/components/typography/Text";
 import { SPACING } from "@/constants/theme";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,9 +19,10 @@ interface EmptyStateProps {
 
 /** Fills a screen's body for an empty or error state. */
 export function EmptyState({ icon, title, description, children }: EmptyStateProps): ReactElement {
+  const isIllustrationVisible = !useIsShortWindow() || description === undefined;
   return (
     <ScrollBody contentContainerStyle={styles.content}>
-      <Illustration icon={icon} />
+      {isIllustrationVisible && <Illustration icon={icon} />}
       <View style={styles.group}>
         <Text role="heading" variant="title" align="center">
           {title.replaceAll(". ", ".\n")}

@@ -9,6 +9,10 @@ import { Text } from "@/components/typography/Text";
 import { BUTTON_HEIGHT, FONT_FAMILIES, RADIUS, SPACING, TYPE_SCALE } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
+
+const MULTILINE_MIN_HEIGHT = 116;
+const MULTILINE_MAX_HEIGHT = 188;
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -31,6 +35,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const reportSheetEdit = use(SheetEditContext);
+  const maxHeight = useIsShortWindow() ? MULTILINE_MIN_HEIGHT : MULTILINE_MAX_HEIGHT;
   useAnnouncement(error);
 
   // A sheet moves above the keyboard only for the library's own input.
@@ -68,7 +73,11 @@ export function TextField({
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text, maxHeight },
+          ]}
         />
         {lengthLimit !== undefined && (
           <Text
@@ -100,8 +109,7 @@ const styles = StyleSheet.create({
     fontSize: TYPE_SCALE.body.fontSize,
   },
   multiline: {
-    minHeight: 116,
-    maxHeight: 188,
+    minHeight: MULTILINE_MIN_HEIGHT,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
     lineHeight: TYPE_SCALE.body.lineHeight,

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Ellipse, G, Line, Path, Rect } from "react-native-svg";
 
 import { BRAND_COLORS, RADIUS } from "@/constants/theme";
 import { useColors } from "@/contexts/ColorSchemeContext";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 
 import { Icon } from "./Icon";
 import type { IconName } from "./Icon";
 
 const VIEW_BOX_WIDTH = 230;
 const VIEW_BOX_HEIGHT = 210;
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface IllustrationProps {
   /** Drawn on an amber disc. Without it, the picture has a magnifier. */
@@ -19,7 +19,7 @@ interface IllustrationProps {
 
 export function Illustration({ icon }: IllustrationProps): ReactElement {
   const colors = useColors();
-  const width = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 104 : 196;
+  const width = useIsShortWindow() ? 104 : 196;
   const height = (width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH;
   return (
     <View aria-hidden style={[styles.picture, { width, height }]}>

@@ -77,11 +77,7 @@ export function ResultsContent({
             />
           </View>
         ))}
-        <CheckedTexts
-          lookup={lookup}
-          signals={sections.flatMap(({ signals }) => signals)}
-          actions={actions}
-        />
+        <CheckedTexts lookup={lookup} sections={sections} actions={actions} />
         <Checklist lookup={lookup} />
         <SourceList lookup={lookup} actions={actions} />
       </ScrollBody>

@@ -7,6 +7,7 @@ import { Text } from "@/components/typography/Text";
 import { SPACING } from "@/constants/theme";
 import { isFullyChecked } from "@/explanation/explanationInput";
 import { useTranslator } from "@/hooks/useTranslator";
+import { getDisplayState } from "@/lookup/describeSection";
 import type { Section } from "@/types/sections";
 
 /** For a section that has no signals or was not fully checked. */
@@ -16,7 +17,7 @@ export function SectionStateRow({ section }: { section: Section }): ReactElement
   const name = t(`common.category.${category}`);
   const details = [
     isFullyChecked(section) && t("explanation.noSignals.noMatch"),
-    state !== "checked" && t(`common.sectionState.${state}`),
+    state !== "checked" && t(`common.sectionState.${getDisplayState(section)}`),
     cachedListAt && t("results.cachedList", { fetchedAt: cachedListAt }),
   ].filter(Boolean);
   return (

@@ -1,6 +1,7 @@
 import type { TagProps } from "@/components/feedback/Tag";
 import { CATEGORY_ICONS } from "@/components/media/icons";
 import type { Translator } from "@/locales/translators";
+import { getDisplayState } from "@/lookup/describeSection";
 import type { Section, SectionState } from "@/types/sections";
 
 /** Each group of states shares one dashed tag, labelled by its first state. */
@@ -22,7 +23,7 @@ export function getSectionTags(sections: readonly Section[], { t }: Translator):
 
   const stateTags = INCOMPLETE_STATE_GROUPS.flatMap((states) => {
     const names = sections
-      .filter(({ state }) => states.includes(state))
+      .filter((section) => states.includes(getDisplayState(section)))
       .map(({ category }) => t(`common.shortCategory.${category}`));
     return names.length > 0
       ? [{ label: `${t(`common.sectionState.${states[0]}`)}: ${names.join(", ")}`, isDashed: true }]

@@ -11,24 +11,36 @@ import { getTextSegments } from "@/lookup/highlights";
 import type { TextSegment } from "@/lookup/highlights";
 import { getLabelTexts } from "@/lookup/labelTexts";
 import type { Lookup } from "@/types/lookup";
-import type { Signal } from "@/types/signals";
+import type { Section } from "@/types/sections";
 
 import type { GapActions } from "../hooks/useGapActions";
 import { ResultBlock } from "./ResultBlock";
 
 interface CheckedTextsProps {
   lookup: Lookup;
-  signals: readonly Signal[];
+  sections: readonly Section[];
   actions: GapActions;
 }
 
-export function CheckedTexts({ lookup, signals, actions }: CheckedTextsProps): ReactElement | null {
+export function CheckedTexts({
+  lookup,
+  sections,
+  actions,
+}: CheckedTextsProps): ReactElement | null {
   const { t } = useTranslator();
   const texts = getLabelTexts(lookup);
   if (texts.length === 0) return null;
 
+  const signals = sections.flatMap((section) => section.signals);
+  // Hazard needs nothing but the text, so its gaps say whether the text could be checked.
+  const wasChecked = sections.some(
+    ({ category, gaps }) => category === "hazard" && gaps.length === 0,
+  );
+
   return (
-    <ResultBlock title={t("results.checkedText.title")}>
+    <ResultBlock
+      title={t(wasChecked ? "results.checkedText.title" : "results.checkedText.uncheckedTitle")}
+    >
       <View>
         <ListGroup>
           {texts.map((text) => {

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/buttons/Button";
-import { TextButton } from "@/components/buttons/TextButton";
 import { Tag } from "@/components/feedback/Tag";
 import { Icon } from "@/components/media/Icon";
 import { Text } from "@/components/typography/Text";
@@ -13,11 +12,11 @@ import { useNow } from "@/hooks/useNow";
 import { useTranslator } from "@/hooks/useTranslator";
 import { describeMissingProduct, getLookupSubtitle, getLookupTitle } from "@/lookup/describeLookup";
 import { getLookupStatus } from "@/lookup/lookupStatus";
-import { getCandidates } from "@/lookup/products";
 import type { Lookup } from "@/types/lookup";
 import { isStale } from "@/utils/isStale";
 
 import type { GapActions } from "../hooks/useGapActions";
+import { LookupLinks } from "./LookupLinks";
 
 export function LookupHeader({
   lookup,
@@ -59,22 +58,7 @@ export function LookupHeader({
           {missingProductNote}
         </Text>
       )}
-      {getCandidates(lookup).length > 0 && (
-        <TextButton
-          icon="swap-horizontal"
-          label={t(
-            lookup.productId ? "results.changeProduct" : "results.gap.productNotSelected.action",
-          )}
-          onPress={actions.pickProduct}
-        />
-      )}
-      {lookup.userName !== undefined && (
-        <TextButton
-          icon="pencil-outline"
-          label={t("results.editName")}
-          onPress={actions.enterName}
-        />
-      )}
+      <LookupLinks lookup={lookup} actions={actions} />
       {isOutdated && (
         <Button
           isCompact

@@ -6,6 +6,7 @@ import { Sheet } from "@/components/layout/Sheet";
 import { useServices } from "@/contexts/ServicesContext";
 import { useQueryField } from "@/hooks/useQueryField";
 import { useTranslator } from "@/hooks/useTranslator";
+import { getTypedNames } from "@/lookup/matchLists";
 import type { Lookup } from "@/types/lookup";
 
 interface NameSheetProps {
@@ -29,7 +30,7 @@ export function NameSheet({ lookup, onClose }: NameSheetProps): ReactElement {
 function NameForm({ lookup, onClose }: NameSheetProps): ReactElement {
   const { t } = useTranslator();
   const { lookupRunner } = useServices();
-  const { fieldProps, submitQuery } = useQueryField("name", lookup.userName);
+  const { fieldProps, submitQuery } = useQueryField("name", getTypedNames(lookup).at(-1));
 
   function submitName(): void {
     const request = submitQuery();

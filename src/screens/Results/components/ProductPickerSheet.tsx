@@ -8,6 +8,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useTranslator } from "@/hooks/useTranslator";
 import { getCandidates } from "@/lookup/products";
 import { splitIngredients } from "@/matching/ingredientChips";
+import { removeBrackets } from "@/matching/text/boundaries";
 import type { Lookup } from "@/types/lookup";
 import type { Product } from "@/types/records";
 
@@ -35,7 +36,7 @@ export function ProductPickerSheet({
   }
 
   function describeCandidate({ manufacturer, rawIngredients }: Product): string {
-    const ingredients = splitIngredients(rawIngredients).map(({ text }) => text);
+    const ingredients = splitIngredients(removeBrackets(rawIngredients)).map(({ text }) => text);
     const preview =
       ingredients.slice(0, PREVIEW_INGREDIENT_COUNT).join(", ") +
       (ingredients.length > PREVIEW_INGREDIENT_COUNT ? "…" : "");

@@ -1,0 +1,8 @@
+import { useWindowDimensions } from "react-native";
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** True on a small phone, where decoration gives way to the controls. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+}
