@@ -52,6 +52,19 @@ it("signals an allergen that a matching recall says is undeclared", async () => 
   expect(getRegion("Allergy").getByText(/recall notice says it was left off/)).toBeOnTheScreen();
 });
 
+it("finds an undeclared allergen after Retry from the Allergy section", async () => {
+  const app = await renderApp({
+    profile: { presetIds: ["egg"] },
+    devSettings: { recall: "serverError" },
+  });
+  await submitName(BARCODES.undeclaredEgg);
+  await app.updateDevSettings({ recall: "records" });
+
+  await pressButton("Retry", getRegion("Allergy"));
+
+  expect(screen.getByRole("button", { name: "Allergy: Egg" })).toBeOnTheScreen();
+});
+
 it("applies a profile change to the open result", async () => {
   await renderApp();
   await submitName(BARCODES.recalledBar);

@@ -20,6 +20,7 @@ const PARTIAL_GAP_REASONS: readonly CoverageGap["reason"][] = [
   "nameWithoutHangul",
   "noAllergenStatement",
   "customTermScript",
+  "noRecallList",
 ];
 
 export function isPartialGap({ reason }: CoverageGap): boolean {

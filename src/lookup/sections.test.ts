@@ -101,6 +101,19 @@ describe("Allergy", () => {
     expect(getSection("allergy", overrides).state).toBe(expected);
   });
 
+  it.each([
+    ["partlyChecked", "error"],
+    ["pending", "pending"],
+  ])("is %s with no recall list and the source in state %s", (expected, recall) => {
+    const section = getSection("allergy", {
+      products: [buildProduct()],
+      sourceStatuses: buildStatuses({ recall }),
+      listMatches: {},
+    });
+
+    expect(section.state).toBe(expected);
+  });
+
   it("asks for a profile even while sources are pending", () => {
     const section = getSection(
       "allergy",

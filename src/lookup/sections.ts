@@ -93,7 +93,19 @@ function getAllergySection(
   const gaps = textCoverage.gaps.length > 0 ? textCoverage.gaps : getAllergyGaps(profile, texts);
   const signals = getAllergySignals(profile, texts, lookup.listMatches.recall?.signals ?? []);
   const sourcesById = new Map(texts.map(({ provenance }) => [provenance.sourceId, provenance]));
-  return createSection("allergy", { ...textCoverage, gaps }, signals, [...sourcesById.values()]);
+  const coverage = addNoticeCoverage(lookup, { ...textCoverage, gaps });
+  return createSection("allergy", coverage, signals, [...sourcesById.values()]);
+}
+
+/** A notice can name an allergen that the label omits, so Allergy also needs the recall list. */
+function addNoticeCoverage(lookup: Lookup, coverage: Coverage): Coverage {
+  const isSearchable = [...getRecallGaps(lookup), ...coverage.gaps].every(isPartialGap);
+  if (lookup.listMatches.recall || !isSearchable) return coverage;
+  return {
+    ...coverage,
+    isPending: coverage.isPending || hasPendingSource(lookup, ["recall"]),
+    gaps: [...coverage.gaps, { reason: "noRecallList" }],
+  };
 }
 
 function createSection(

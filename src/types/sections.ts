@@ -13,6 +13,7 @@ export type CoverageGap =
         | "noNameOrBarcode"
         | "barcodeOnly"
         | "nameWithoutHangul"
+        | "noRecallList"
         | "noAllergenStatement";
     }
   | { reason: "customTermScript"; termLabels: string[] };

@@ -17,6 +17,7 @@ const GAP_BUTTONS = {
   textWithoutList: { icon: "text-recognition", action: "readLabel" },
   unsupportedLanguage: { icon: "text-recognition", action: "readLabel" },
   noAllergenStatement: { icon: "text-recognition", action: "readLabel" },
+  noRecallList: { icon: "refresh", action: "retryRecall" },
   noNameOrBarcode: { icon: "keyboard-outline", action: "enterName" },
   barcodeOnly: { icon: "keyboard-outline", action: "enterName" },
   nameWithoutHangul: { icon: "keyboard-outline", action: "enterName" },

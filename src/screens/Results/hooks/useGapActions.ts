@@ -16,6 +16,7 @@ export interface GapActions {
   readLabel: () => void;
   editText: (textIndex: number) => void;
   editProfile: () => void;
+  retryRecall: () => void;
   retrySources: (sourceIds: readonly SourceId[]) => void;
 }
 
@@ -54,6 +55,7 @@ export function useGapActions(lookup: Lookup, isNew: boolean): GapActionState {
       readLabel: () => navigation.navigate("LabelCapture", { lookupId }),
       editText: (textIndex) => navigation.navigate("IngredientEntry", { lookupId, textIndex }),
       editProfile: () => navigation.navigate("AllergenProfile"),
+      retryRecall: () => void lookupRunner.retrySources(lookupId, ["recall"]),
       retrySources: (sourceIds) => void lookupRunner.retrySources(lookupId, sourceIds),
     },
   };
